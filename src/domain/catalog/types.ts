@@ -79,6 +79,12 @@ export type ToolSupport = {
 	sources: readonly Source[];
 };
 
+/** The rows of one tool. Read them through toolSupport.ts, which applies their precedence. */
+export type ToolSupportIndex = {
+	bySerial: ReadonlyMap<Serial, ToolSupport>;
+	byFamilyId: ReadonlyMap<string, ToolSupport>;
+};
+
 export type CatalogMeta = {
 	version: string;
 	/** "YYYY-MM-DD". */
@@ -100,4 +106,5 @@ export type Catalog = {
 	unitsByOemNumber: ReadonlyMap<string, readonly EcuUnit[]>;
 	unitsByFamilyId: ReadonlyMap<string, readonly EcuUnit[]>;
 	familiesById: ReadonlyMap<string, EcuFamily>;
+	supportByTool: Readonly<Record<Tool, ToolSupportIndex>>;
 };

@@ -1,0 +1,133 @@
+import {
+	CATALOG_ASSET_FORMAT,
+	type CatalogAsset,
+	type ToolSupportGroup,
+} from "@/domain/catalog/catalogAsset";
+import type {
+	EcuFamily,
+	EcuUnit,
+	EvidenceType,
+	Source,
+	SupportState,
+	ToolSupport,
+	Vehicle,
+} from "@/domain/catalog/types";
+import type { CatalogTables, Row } from "./tables";
+
+/** These sources imply support without stating it. */
+const INFERRED_EVIDENCE_TYPES: readonly EvidenceType[] = ["vehicle_list", "predecessor_tool"];
+
+/** Returns the asset text. It depends on the content of the rows only, not on their order. */
+export function serializeCatalog(tables: CatalogTables): string {
+	const [meta] = tables.meta;
+	if (!meta) throw new Error("tables.meta is empty, expected one row");
+	const sources = sortByKey(tables.sources, (row) => row.id).map(createSource);
+	const { vehicles, indexesBySerial } = collectVehicles(tables.vehicles);
+	const asset: CatalogAsset = {
+		format: CATALOG_ASSET_FORMAT,
+		meta: { version: meta.version, builtAt: meta.date, unitCount: tables.units.length },
+		sources,
+		families: sortByKey(tables.families, (row) => row.id).map(createFamily),
+		vehicles,
+		units: sortByKey(tables.units, (row) => row.serial).map((row) =>
+			createUnit(row, indexesBySerial.get(row.serial) ?? []),
+		),
+		toolSupportGroups: groupToolSupport(tables.tool_support, sources),
+	};
+	return JSON.stringify(asset);
+}
+
+/** Compares code units, because `localeCompare` depends on the machine's locale and ICU version. */
+function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+	return items
+		.map((item) => ({ item, key: getKey(item) }))
+		.sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+		.map(({ item }) => item);
+}
+
+function createSource({ id, title, url, date, licence }: Row<"sources">): Source {
+	return { id, title, url, date, licence };
+}
+
+function createFamily(row: Row<"families">): EcuFamily {
+	const { id, series, fuel, processor, aliases, makes, caution } = row;
+	return { id, series, fuel, processor, aliases, makes, caution };
+}
+
+function createUnit(row: Row<"units">, vehicleIndexes: number[]): EcuUnit {
+	return {
+		serial: row.serial,
+		familyId: row.family_id,
+		model: row.model ?? row.family_id,
+		oemNumbers: row.oem_numbers,
+		vehicleIndexes,
+	};
+}
+
+function createVehicle(row: Row<"vehicles">): Vehicle {
+	return {
+		make: row.make,
+		model: row.model,
+		generation: row.generation,
+		engine: row.engine,
+		yearFrom: row.year_from,
+		yearTo: row.year_to,
+		powerKw: row.power_kw,
+	};
+}
+
+/** Identifies a vehicle. Case and accents only break ties, so "Škoda" sorts before "Smart". */
+function getVehicleSortKey(row: Row<"vehicles">): string {
+	const fields = Object.values(createVehicle(row)).join("\0");
+	return `${fields
+		.normalize("NFD")
+		.replace(/\p{Mark}/gu, "")
+		.toLowerCase()}\0${fields}`;
+}
+
+function collectVehicles(rows: readonly Row<"vehicles">[]) {
+	const vehicles: Vehicle[] = [];
+	const indexesBySerial = new Map<string, number[]>();
+	let previousKey = "";
+	for (const row of sortByKey(rows, getVehicleSortKey)) {
+		const key = getVehicleSortKey(row);
+		if (key !== previousKey) vehicles.push(createVehicle(row));
+		previousKey = key;
+		indexesBySerial.set(row.serial, [
+			...(indexesBySerial.get(row.serial) ?? []),
+			vehicles.length - 1,
+		]);
+	}
+	return { vehicles, indexesBySerial };
+}
+
+function createToolSupport(row: Row<"tool_support">, sources: readonly Source[]): ToolSupport {
+	const isInferred = INFERRED_EVIDENCE_TYPES.includes(row.evidence_type);
+	const qualifyState = (state: SupportState) => (state === "yes" && isInferred ? "likely" : state);
+	return {
+		tool: row.tool,
+		states: {
+			obd: qualifyState(row.obd),
+			bench: qualifyState(row.bench),
+			boot: qualifyState(row.boot),
+		},
+		evidenceType: row.evidence_type,
+		sources: sources.filter((source) => row.source_ids.includes(source.id)),
+	};
+}
+
+function groupToolSupport(
+	rows: readonly Row<"tool_support">[],
+	sources: readonly Source[],
+): ToolSupportGroup[] {
+	const groups = new Map<string, ToolSupportGroup>();
+	for (const row of sortByKey(rows, (row) => `${row.tool} ${row.serial ?? row.family_id}`)) {
+		const support = createToolSupport(row, sources);
+		const key = JSON.stringify(support);
+		const group = groups.get(key) ?? { support, familyIds: [], serials: [] };
+		groups.set(key, group);
+		if (row.serial) group.serials.push(row.serial);
+		else group.familyIds.push(row.family_id);
+	}
+	return [...groups.values()];
+}
