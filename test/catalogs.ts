@@ -66,9 +66,9 @@ function createFamilyRow(family: TestFamily, units: TestUnit[]): Row<"families">
 	return {
 		series: family.id,
 		fuel: isDiesel ? "diesel" : "petrol",
-		processor: null,
 		caution: null,
 		...family,
+		processor: family.processor ? [family.processor] : [],
 		aliases: [...(family.aliases ?? [])],
 		makes: [...(family.makes ?? [])],
 		source_ids: [],

@@ -12,6 +12,8 @@ import type {
 	ToolSupport,
 	Vehicle,
 } from "@/domain/catalog/types";
+import { foldText } from "./foldText";
+import { groupByKey } from "./groupByKey";
 import type { CatalogTables, Row } from "./tables";
 
 /** These sources imply support without stating it. */
@@ -50,7 +52,8 @@ function createSource({ id, title, url, date, licence }: Row<"sources">): Source
 }
 
 function createFamily(row: Row<"families">): EcuFamily {
-	const { id, series, fuel, processor, aliases, makes, caution } = row;
+	const { id, series, fuel, aliases, makes, caution } = row;
+	const processor = row.processor.join(" / ") || null;
 	return { id, series, fuel, processor, aliases, makes, caution };
 }
 
@@ -79,24 +82,18 @@ function createVehicle(row: Row<"vehicles">): Vehicle {
 /** Identifies a vehicle. Case and accents only break ties, so "Škoda" sorts before "Smart". */
 function getVehicleSortKey(row: Row<"vehicles">): string {
 	const fields = Object.values(createVehicle(row)).join("\0");
-	return `${fields
-		.normalize("NFD")
-		.replace(/\p{Mark}/gu, "")
-		.toLowerCase()}\0${fields}`;
+	return `${foldText(fields)}\0${fields}`;
 }
 
 function collectVehicles(rows: readonly Row<"vehicles">[]) {
 	const vehicles: Vehicle[] = [];
 	const indexesBySerial = new Map<string, number[]>();
-	let previousKey = "";
-	for (const row of sortByKey(rows, getVehicleSortKey)) {
-		const key = getVehicleSortKey(row);
-		if (key !== previousKey) vehicles.push(createVehicle(row));
-		previousKey = key;
-		indexesBySerial.set(row.serial, [
-			...(indexesBySerial.get(row.serial) ?? []),
-			vehicles.length - 1,
-		]);
+	const groups = sortByKey([...groupByKey(rows, getVehicleSortKey)], ([key]) => key);
+	for (const [index, [, groupRows]] of groups.entries()) {
+		for (const row of groupRows) {
+			vehicles[index] ??= createVehicle(row);
+			indexesBySerial.set(row.serial, [...(indexesBySerial.get(row.serial) ?? []), index]);
+		}
 	}
 	return { vehicles, indexesBySerial };
 }

@@ -12,6 +12,11 @@ export function writeCatalogAsset({
 	outputFile = DEFAULT_ASSET_FILE,
 	...directories
 }: CatalogDirectories & { outputFile?: string } = {}): string {
+	if (path.extname(outputFile).toLowerCase() === ".csv") {
+		throw new Error(
+			`Output file ${outputFile} is named like a source table, but the asset is JSON`,
+		);
+	}
 	const assetText = serializeCatalog(readCatalogTables(directories));
 	writeFileAtomically(outputFile, assetText);
 	return assetText;
