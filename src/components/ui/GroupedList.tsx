@@ -1,0 +1,111 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import { radii, SCREEN_MARGIN, spacing } from "@/theme/layout";
+import { createThemedStyles, useThemedStyles } from "@/theme/theme";
+import { Divider } from "./Divider";
+import { flattenSections, type ListEntry, type ListSection } from "./flattenSections";
+import { SectionLabel } from "./SectionLabel";
+
+/** LegendList does work for each entry on each data change, so it receives them in pages. */
+const PAGE_ITEM_COUNT = 100;
+const ESTIMATED_ROW_HEIGHT = 64;
+
+type GroupedListProps<Item> = {
+	sections: readonly ListSection<Item>[];
+	getItemKey: (item: Item, index: number) => string;
+	renderItem: (item: Item) => ReactElement;
+	/** Scrolls with the list. */
+	header?: ReactElement;
+	footer?: ReactElement;
+	/** Extra space after the last row, for whatever covers the bottom of the list. */
+	bottomInset?: number;
+};
+
+/** A virtualized list that draws each section as a card. Change its `key` to return to the top. */
+export function GroupedList<Item>({
+	sections,
+	getItemKey,
+	renderItem,
+	header,
+	footer,
+	bottomInset = 0,
+}: GroupedListProps<Item>) {
+	const styles = useThemedStyles(themedStyles);
+	const [maxItemCount, setMaxItemCount] = useState(PAGE_ITEM_COUNT);
+	const entries = useMemo(
+		() => flattenSections(sections, getItemKey, maxItemCount),
+		[sections, getItemKey, maxItemCount],
+	);
+
+	function appendPage() {
+		const itemCount = sections.reduce((sum, section) => sum + section.items.length, 0);
+		if (maxItemCount < itemCount) setMaxItemCount(maxItemCount + PAGE_ITEM_COUNT);
+	}
+
+	function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+		if (entry.type === "heading") return <SectionLabel title={entry.title} detail={entry.detail} />;
+		return (
+			<CardSegment isFirst={entry.isFirst} isLast={entry.isLast}>
+				{renderItem(entry.item)}
+			</CardSegment>
+		);
+	}
+
+	return (
+		<LegendList
+			data={entries}
+			extraData={renderItem}
+			renderItem={renderEntry}
+			keyExtractor={(entry) => entry.key}
+			getItemType={(entry) => entry.type}
+			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+			recycleItems={false}
+			onEndReached={appendPage}
+			onEndReachedThreshold={3}
+			ListHeaderComponent={header}
+			ListFooterComponent={footer}
+			keyboardDismissMode="on-drag"
+			keyboardShouldPersistTaps="handled"
+			style={styles.list}
+			contentContainerStyle={{
+				paddingHorizontal: SCREEN_MARGIN,
+				paddingBottom: spacing.xl + bottomInset,
+			}}
+		/>
+	);
+}
+
+type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactElement };
+
+/** One row's part of the card outline. */
+function CardSegment({ isFirst, isLast, children }: CardSegmentProps) {
+	const styles = useThemedStyles(themedStyles);
+	return (
+		<View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+			{!isFirst && <Divider isInset />}
+			{children}
+		</View>
+	);
+}
+
+const themedStyles = createThemedStyles(({ colors }) => ({
+	list: { flex: 1 },
+	segment: {
+		overflow: "hidden",
+		borderLeftWidth: 1,
+		borderRightWidth: 1,
+		borderColor: colors.border,
+		backgroundColor: colors.surface,
+	},
+	firstSegment: {
+		borderTopWidth: 1,
+		borderTopLeftRadius: radii.card,
+		borderTopRightRadius: radii.card,
+	},
+	lastSegment: {
+		borderBottomWidth: 1,
+		borderBottomLeftRadius: radii.card,
+		borderBottomRightRadius: radii.card,
+	},
+}));
