@@ -19,6 +19,10 @@ export function hasEcuPrefix(serial: Serial): boolean {
 	return ECU_PREFIXES.some((prefix) => serial.startsWith(prefix));
 }
 
+export function isCompleteSerial(serial: Serial | null): serial is Serial {
+	return serial !== null && !serial.includes(UNREAD_CHARACTER);
+}
+
 /** Groups a complete or incomplete serial as labels print it. */
 export function formatSerial(serial: Serial): string {
 	return [...serial]

@@ -1,0 +1,58 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Catalog } from "@/domain/catalog/types";
+import { createRecordMatch, type FinalOutcome } from "@/domain/history/recordMatch";
+import type { ScanRecord } from "@/domain/history/types";
+import type { SuggestionsOutcome } from "@/domain/scan/types";
+import type { Services } from "@/services/services";
+import type { HistoryState } from "./historyStore";
+
+export type CameraSettings = Pick<ScanRecord, "lens" | "exposureEv">;
+
+/** How a lookup started. A correction replaces its record, and the others add one. */
+export type LookupOrigin =
+	| { kind: "camera"; cameraSettings: CameraSettings }
+	| { kind: "keyboard" }
+	| { kind: "correction"; record: ScanRecord };
+
+const KEYBOARD_CAMERA_SETTINGS: CameraSettings = { lens: "wide", exposureEv: 0 };
+
+/** The latest scanned or typed lookup, which Suggestions and Result show. */
+export type LookupState = {
+	suggestions: { outcome: SuggestionsOutcome; origin: LookupOrigin } | null;
+	/** Held here as well as in the history, because the history may be off. */
+	record: ScanRecord | null;
+	setSuggestions: (outcome: SuggestionsOutcome, origin: LookupOrigin) => void;
+	/** Sets `record` and saves it to the history. */
+	recordOutcome: (catalog: Catalog, outcome: FinalOutcome, origin: LookupOrigin) => void;
+};
+
+type LookupStoreOptions = Pick<Services, "createId" | "getCurrentTime"> & {
+	history: StoreApi<HistoryState>;
+};
+
+export function createLookupStore({ history, createId, getCurrentTime }: LookupStoreOptions) {
+	return createStore<LookupState>()((set) => ({
+		suggestions: null,
+		record: null,
+		setSuggestions: (outcome, origin) => set({ suggestions: { outcome, origin } }),
+		recordOutcome: (catalog, outcome, origin) => {
+			const match = createRecordMatch(catalog, outcome);
+			if (origin.kind === "correction") {
+				const record = { ...origin.record, ...match };
+				history.getState().updateRecord(record.id, match);
+				set({ record });
+				return;
+			}
+			const record = {
+				...match,
+				...(origin.kind === "camera" ? origin.cameraSettings : KEYBOARD_CAMERA_SETTINGS),
+				id: createId(),
+				createdAt: getCurrentTime().toISOString(),
+				note: "",
+			};
+			// A duplicate is not saved. It takes the earlier record's id, so that a note goes there.
+			const savedRecordId = history.getState().saveRecord(record);
+			set({ record: { ...record, id: savedRecordId ?? record.id } });
+		},
+	}));
+}
