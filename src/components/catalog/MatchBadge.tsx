@@ -1,0 +1,24 @@
+import Check from "lucide-react-native/icons/check";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/ui/Badge";
+import type { MatchKind } from "@/domain/history/types";
+import type { Tone } from "@/theme/colors";
+
+const MATCH_TONES: Record<MatchKind, Tone> = {
+	exact: "success",
+	suggested: "primary",
+	family: "warning",
+	manual: "neutral",
+	none: "error",
+};
+
+export function MatchBadge({ matchKind }: { matchKind: MatchKind }) {
+	const { t } = useTranslation();
+	return (
+		<Badge
+			label={t(`catalog.matchKinds.${matchKind}`)}
+			tone={MATCH_TONES[matchKind]}
+			icon={matchKind === "exact" ? Check : undefined}
+		/>
+	);
+}

@@ -1,0 +1,45 @@
+import Check from "lucide-react-native/icons/check";
+import CircleQuestionMark from "lucide-react-native/icons/circle-question-mark";
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { View, type ViewProps } from "react-native";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import type { SupportState } from "@/domain/catalog/types";
+import { radii, spacing } from "@/theme/layout";
+import { createThemedStyles, useThemedStyles } from "@/theme/theme";
+
+const STATE_APPEARANCES = {
+	yes: { icon: Check, color: "successText", styleName: "supported" },
+	likely: { icon: Check, color: "successText", styleName: "supported" },
+	no: { icon: X, color: "textSecondary", styleName: "unsupported" },
+	unknown: { icon: CircleQuestionMark, color: "textSecondary", styleName: "unknown" },
+} as const;
+
+export function SupportCell({ state, style, ...props }: ViewProps & { state: SupportState }) {
+	const { t } = useTranslation();
+	const styles = useThemedStyles(themedStyles);
+	const { icon, color, styleName } = STATE_APPEARANCES[state];
+	return (
+		<View style={[styles.cell, styles[styleName], style]} {...props}>
+			<Icon icon={icon} size={18} strokeWidth={2} color={color} />
+			<Text variant="controlSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+				{t(`catalog.supportStates.${state}`)}
+			</Text>
+		</View>
+	);
+}
+
+const themedStyles = createThemedStyles(({ colors }) => ({
+	cell: {
+		minHeight: 48,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: spacing.xxs,
+		paddingVertical: spacing.xs,
+		borderRadius: radii.tile,
+	},
+	supported: { backgroundColor: colors.successBackground },
+	unsupported: { backgroundColor: colors.surfaceMuted },
+	unknown: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.borderDashed },
+}));
