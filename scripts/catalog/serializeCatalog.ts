@@ -1,8 +1,10 @@
 import {
 	CATALOG_ASSET_FORMAT,
 	type CatalogAsset,
+	type Columns,
 	type ToolSupportGroup,
 } from "@/domain/catalog/catalogAsset";
+import { normalizeOemNumber } from "@/domain/catalog/oemNumber";
 import type {
 	EcuFamily,
 	EcuUnit,
@@ -25,18 +27,36 @@ export function serializeCatalog(tables: CatalogTables): string {
 	if (!meta) throw new Error("tables.meta is empty, expected one row");
 	const sources = sortByKey(tables.sources, (row) => row.id).map(createSource);
 	const { vehicles, indexesBySerial } = collectVehicles(tables.vehicles);
+	const units = sortByKey(tables.units, (row) => row.serial).map((row) =>
+		createUnit(row, indexesBySerial.get(row.serial) ?? []),
+	);
+	const oemIndex = units.flatMap(({ oemNumbers }, unitIndex) =>
+		oemNumbers.map((oemNumber) => ({ oemNumber: normalizeOemNumber(oemNumber), unitIndex })),
+	);
 	const asset: CatalogAsset = {
 		format: CATALOG_ASSET_FORMAT,
 		meta: { version: meta.version, builtAt: meta.date, unitCount: tables.units.length },
 		sources,
 		families: sortByKey(tables.families, (row) => row.id).map(createFamily),
-		vehicles,
-		units: sortByKey(tables.units, (row) => row.serial).map((row) =>
-			createUnit(row, indexesBySerial.get(row.serial) ?? []),
-		),
+		vehicles: createColumns(vehicles, [
+			"make",
+			"model",
+			"generation",
+			"engine",
+			"yearFrom",
+			"yearTo",
+			"powerKw",
+		]),
+		units: createColumns(units, ["serial", "familyId", "model", "oemNumbers", "vehicleIndexes"]),
+		oemIndex: createColumns(oemIndex, ["oemNumber", "unitIndex"]),
 		toolSupportGroups: groupToolSupport(tables.tool_support, sources),
 	};
 	return JSON.stringify(asset);
+}
+
+function createColumns<Item, Key extends keyof Item>(items: readonly Item[], keys: readonly Key[]) {
+	const entries = keys.map((key) => [key, items.map((item) => item[key])]);
+	return Object.fromEntries(entries) as Columns<Pick<Item, Key>>;
 }
 
 /** Compares code units, because `localeCompare` depends on the machine's locale and ICU version. */
@@ -58,13 +78,8 @@ function createFamily(row: Row<"families">): EcuFamily {
 }
 
 function createUnit(row: Row<"units">, vehicleIndexes: number[]): EcuUnit {
-	return {
-		serial: row.serial,
-		familyId: row.family_id,
-		model: row.model ?? row.family_id,
-		oemNumbers: row.oem_numbers,
-		vehicleIndexes,
-	};
+	const { serial, family_id: familyId, oem_numbers: oemNumbers } = row;
+	return { serial, familyId, model: row.model ?? familyId, oemNumbers, vehicleIndexes };
 }
 
 function createVehicle(row: Row<"vehicles">): Vehicle {
