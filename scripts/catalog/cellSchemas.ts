@@ -38,7 +38,7 @@ export const textSchema = v.pipe(
 	rejectPattern(DOUBLE_ENCODING_PATTERN, "is double-encoded; reopen the original file as UTF-8"),
 	rejectPattern(/[\p{Control}\p{Format}]/u, "contains a line break or an invisible character"),
 	rejectPattern(SPREADSHEET_SYNTAX_PATTERN, "is spreadsheet syntax, expected a plain value"),
-	v.transform((cell) => cell.normalize().replace(/\s+/g, " ")),
+	v.transform((cell) => cell.normalize("NFKC").replace(/\s+/g, " ")),
 );
 
 /** Free text that the app shows as a fact about a unit or a vehicle. */

@@ -36,6 +36,7 @@ it.each([
 	["spaced serials", (text) => text.replace(SERIAL_PATTERN, formatSerial)],
 	["lower-case serials", (text) => text.replace(SERIAL_PATTERN, (serial) => serial.toLowerCase())],
 	["decomposed accents", (text) => text.normalize("NFD")],
+	["full-width letters", (text) => text.replace("BMW", "ＢＭＷ")],
 	["another column order", editRows((cells) => cells.reverse())],
 	["another row order", reverseRowOrder],
 ])("writes the same asset from tables with %s", (_description, editTable) => {
