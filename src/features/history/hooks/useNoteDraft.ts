@@ -1,0 +1,32 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { AppState } from "react-native";
+import { useHistoryStore } from "@/stores/StoresContext";
+
+/** Holds the typed note, and saves it on unmount and when the app leaves the foreground. */
+export function useNoteDraft(recordId: string) {
+	const savedNote = useHistoryStore(
+		(state) => state.records.find(({ id }) => id === recordId)?.note,
+	);
+	const unsavedNote = useHistoryStore((state) => state.unsavedNotes[recordId]);
+	const saveNote = useHistoryStore((state) => state.saveNote);
+	const [draft, setDraft] = useState(unsavedNote ?? savedNote ?? "");
+	const hasSaveFailed = unsavedNote !== undefined;
+
+	/** Returns false when the write failed. */
+	function saveDraft(): boolean {
+		const note = draft.trim();
+		if (note === savedNote && !hasSaveFailed) return true;
+		return saveNote(recordId, note);
+	}
+
+	const saveLatestDraft = useEffectEvent(saveDraft);
+	useEffect(() => {
+		const subscription = AppState.addEventListener("change", () => saveLatestDraft());
+		return () => {
+			subscription.remove();
+			saveLatestDraft();
+		};
+	}, []);
+
+	return { draft, setDraft, saveDraft, hasSaveFailed };
+}
