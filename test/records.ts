@@ -1,40 +1,10 @@
+import { createTimeline } from "@dev/fakes/records";
 import type { ScanRecord } from "@/domain/history/types";
 
-const DEFAULT_CREATED_AT = "2027-01-08T09:41:00.000Z";
-const RECORD_INTERVAL_MS = 3_600_000;
+export { createRecord } from "@dev/fakes/records";
 
-let createdRecordCount = 0;
-
-/** Returns an Exact scan of 0281012345 with a unique id. */
-export function createRecord(overrides: Partial<ScanRecord> = {}): ScanRecord {
-	createdRecordCount += 1;
-	return {
-		id: `record-${createdRecordCount}`,
-		createdAt: DEFAULT_CREATED_AT,
-		rawText: "BOSCH\n0 281 012 345",
-		serialRead: "0281012345",
-		matchedSerial: "0281012345",
-		familyId: "EDC16C2",
-		matchKind: "exact",
-		isOemMatch: false,
-		isFamilyMatch: false,
-		source: "text",
-		confidence: 1,
-		lens: "wide",
-		exposureEv: 0,
-		note: "",
-		...overrides,
-	};
-}
-
-/** Returns records one hour apart, newest first, with the notes "Job 0", "Job 1" and so on. */
-export function createRecords(recordCount: number): ScanRecord[] {
-	return Array.from({ length: recordCount }, (_, index) =>
-		createRecord({
-			createdAt: new Date(
-				Date.parse(DEFAULT_CREATED_AT) - index * RECORD_INTERVAL_MS,
-			).toISOString(),
-			note: `Job ${index}`,
-		}),
-	);
+/** Returns records that end on 1 January 2027, newest first, with the notes "Job 0", "Job 1"… */
+export function createNumberedRecords(recordCount: number): ScanRecord[] {
+	const notes = Array.from({ length: recordCount }, (_, index) => ({ note: `Job ${index}` }));
+	return createTimeline(notes, new Date(2027, 0, 1, 12));
 }
