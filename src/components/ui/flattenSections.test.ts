@@ -1,0 +1,26 @@
+import { flattenSections } from "./flattenSections";
+
+const sections = [
+	{ key: "first", title: "First", items: ["a", "b"] },
+	{ key: "empty", title: "Empty", items: [] },
+	{ key: "last", title: "Last", items: ["a", "c"] },
+];
+
+function listEntryKeys(maxItemCount) {
+	return flattenSections(sections, String, maxItemCount).map((entry) => entry.key);
+}
+
+it("lists the heading and the items of each section that has items", () => {
+	expect(listEntryKeys(10)).toEqual(["first", "first/a", "first/b", "last", "last/a", "last/c"]);
+});
+
+it("applies maxItemCount across sections", () => {
+	expect(listEntryKeys(3)).toEqual(["first", "first/a", "first/b", "last", "last/a"]);
+});
+
+it("does not mark an item as last when maxItemCount truncates its section", () => {
+	expect(flattenSections(sections, String, 1).at(-1)).toMatchObject({
+		isFirst: true,
+		isLast: false,
+	});
+});
