@@ -1,0 +1,30 @@
+import { normalizeTypedSerial } from "@/domain/serial/typedSerial";
+import { hasDisplacement, type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { normalizeSearchText } from "./searchText";
+
+/** A shorter fragment occurs in too many numbers to mean anything. */
+const MIN_FRAGMENT_LENGTH = 3;
+/** The start of every ECU serial. */
+const SERIAL_START = "02";
+
+type NumberFragments = { serial: string; oemNumber: string };
+
+/** Reads the query as part of a serial and of an OEM number. Returns null if it is neither. */
+export function getNumberFragments(query: SearchQuery): NumberFragments | null {
+	const text = normalizeSearchText(query.tokenText).toUpperCase();
+	if (text.length < MIN_FRAGMENT_LENGTH || !/\d/.test(text) || hasDisplacement(query)) return null;
+	// Letters that resemble digits are replaced only from the start of a serial: "S60" is a Volvo.
+	const serial = normalizeTypedSerial(query.words.join(""));
+	return { serial: serial.startsWith(SERIAL_START) ? serial : text, oemNumber: text };
+}
+
+/** Returns every fragment through which the query can match a number, with or without its names. */
+export function listNumberFragments(query: SearchQuery): string[] {
+	const fragments = [query, splitMixedQuery(query).numberQuery].map(getNumberFragments);
+	return [...new Set(fragments.flatMap((item) => (item ? [item.serial, item.oemNumber] : [])))];
+}
+
+/** Returns true for "0" and "02", the first keystrokes of any serial. */
+export function isSerialStart({ words }: SearchQuery): boolean {
+	return SERIAL_START.startsWith(normalizeSearchText(words.join("")));
+}

@@ -1,0 +1,62 @@
+import { scoreRows } from "./nameIndex";
+import { getNumberFragments } from "./numberFragments";
+import { scoreFragment } from "./numberIndex";
+import { joinQueryWords, type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { scoreNames } from "./scoreNames";
+import { multiplyScores, OEM_NUMBER_SCORES, type Scores, SERIAL_SCORES } from "./scores";
+import type { SearchIndex } from "./searchIndex";
+
+/** Returns one score per unit, or null if no unit matches. */
+export function scoreUnits(index: SearchIndex, query: SearchQuery): Scores | null {
+	return (
+		addNumberScores(index, query, scoreUnitNames(index, query)) ??
+		scoreMixedQuery(index, query) ??
+		// Last, because without its separators the revision EDC16C3-4.1 reads as the family EDC16C34.
+		scoreRows(index.revisionNames, joinQueryWords(query))
+	);
+}
+
+/** A unit scores as the best of its rows. */
+function scoreUnitNames(index: SearchIndex, query: SearchQuery): Scores | null {
+	const rowScores = scoreNames(index.unitNames, query);
+	if (rowScores === null) return null;
+	const unitCount = index.catalog.units.length;
+	index.extraRowUnitIndexes.forEach((unitIndex, extraRowIndex) => {
+		const score = rowScores[unitCount + extraRowIndex];
+		if (score && score > (rowScores[unitIndex] as number)) rowScores[unitIndex] = score;
+	});
+	return rowScores.subarray(0, unitCount);
+}
+
+/** Adds the units whose serial or OEM number contains the whole query. */
+function addNumberScores(
+	index: SearchIndex,
+	query: SearchQuery,
+	nameScores: Scores | null,
+): Scores | null {
+	const fragments = getNumberFragments(query);
+	if (fragments === null) return nameScores;
+	const scores = nameScores ?? new Uint16Array(index.catalog.units.length);
+	const serialScores = multiplyScores(SERIAL_SCORES, query.terms.length);
+	const oemNumberScores = multiplyScores(OEM_NUMBER_SCORES, query.terms.length);
+	const matchCount =
+		scoreFragment(index.serials, fragments.serial, serialScores, scores) +
+		scoreFragment(index.oemNumbers, fragments.oemNumber, oemNumberScores, scores);
+	return matchCount > 0 ? scores : nameScores;
+}
+
+/** Scores the units that match both the number and the names in "golf 03g 906 021". */
+function scoreMixedQuery(index: SearchIndex, query: SearchQuery): Scores | null {
+	const { numberQuery, nameQuery } = splitMixedQuery(query);
+	if (nameQuery.terms.length === 0) return null;
+	const numberScores = addNumberScores(index, numberQuery, null);
+	const nameScores = numberScores && scoreUnitNames(index, nameQuery);
+	if (!nameScores) return null;
+	let hasMatch = false;
+	for (let unitIndex = 0; unitIndex < numberScores.length; unitIndex++) {
+		if (numberScores[unitIndex] === 0) continue;
+		if (nameScores[unitIndex] === 0) numberScores[unitIndex] = 0;
+		else hasMatch = true;
+	}
+	return hasMatch ? numberScores : null;
+}

@@ -1,0 +1,37 @@
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import type { ListSection } from "@/components/ui/flattenSections";
+import { getMake, type Make, type VehicleModel } from "@/domain/library/makes";
+import { useCatalog } from "@/stores/CatalogContext";
+import { ModelRow, UnknownModelRow } from "./components/GroupRows";
+import { ListScreen } from "./components/ListScreen";
+import { ListTitle } from "./components/ListTitle";
+import { createSection } from "./createSection";
+
+export function MakeScreen({ route }: StaticScreenProps<{ make: string }>) {
+	const { t } = useTranslation();
+	const make = getMake(useCatalog(), route.params.make);
+	const sections: ListSection<VehicleModel | Make>[] = [
+		createSection(t, t("library.sections.models"), make.models),
+		{
+			key: "otherUnits",
+			title: t("library.otherUnits"),
+			items: make.unitsWithoutModel.length > 0 ? [make] : [],
+		},
+	];
+	return (
+		<ListScreen
+			header={
+				<ListTitle title={make.make} subtitle={t("library.unitCount", { count: make.unitCount })} />
+			}
+			sections={sections}
+			getItemKey={(_item, index) => String(index)}
+			renderItem={renderItem}
+		/>
+	);
+}
+
+function renderItem(item: VehicleModel | Make) {
+	if ("models" in item) return <UnknownModelRow make={item} />;
+	return <ModelRow model={item} title={item.model} />;
+}

@@ -1,0 +1,61 @@
+import { use, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { useKeyboardHeight } from "@/components/ui/useKeyboardHeight";
+import type { Catalog } from "@/domain/catalog/types";
+import { listMakes } from "@/domain/library/makes";
+import type { SearchIndex } from "@/domain/search/searchIndex";
+import { searchEcus, searchVehicles, type VehicleResults } from "@/domain/search/searchLibrary";
+import { useCatalog } from "@/stores/CatalogContext";
+import { createSection } from "../createSection";
+import { SearchContext } from "../SearchContext";
+import { FamilyRow, MakeRow, ModelRow } from "./GroupRows";
+import { NoMatches } from "./NoMatches";
+import { PreparingSearch } from "./PreparingSearch";
+import { UnitRow } from "./UnitRow";
+
+const SECTION_KEYS = ["makes", "models", "families", "units"] as const;
+
+type Results = Partial<VehicleResults>;
+type ResultItem = VehicleResults[keyof VehicleResults][number];
+type CatalogResultsProps = { index: SearchIndex | null; segment: "ecu" | "vehicle" };
+
+/** The list of the ECU or the Vehicle segment. Only a search waits for `index`. */
+export function CatalogResults({ index, segment }: CatalogResultsProps) {
+	const { t } = useTranslation();
+	const catalog = useCatalog();
+	const keyboardHeight = useKeyboardHeight();
+	const { queryText, hasTerms } = use(SearchContext);
+	const results = useMemo((): Results | null => {
+		if (!hasTerms) return listAllItems(catalog, segment);
+		if (index === null) return null;
+		return segment === "ecu" ? searchEcus(index, queryText) : searchVehicles(index, queryText);
+	}, [catalog, index, segment, queryText, hasTerms]);
+
+	if (results === null) return <PreparingSearch />;
+	const sections = SECTION_KEYS.map((key) =>
+		createSection<ResultItem>(t, t(`library.sections.${key}`), results[key] ?? []),
+	);
+	if (sections.every(({ items }) => items.length === 0)) return <NoMatches segment={segment} />;
+	return (
+		<GroupedList
+			key={queryText}
+			sections={sections}
+			getItemKey={(_item, itemIndex) => String(itemIndex)}
+			renderItem={renderItem}
+			bottomInset={keyboardHeight}
+		/>
+	);
+}
+
+function listAllItems(catalog: Catalog, segment: CatalogResultsProps["segment"]): Results {
+	if (segment === "vehicle") return { makes: listMakes(catalog) };
+	return { families: catalog.families, units: catalog.units };
+}
+
+function renderItem(item: ResultItem) {
+	if ("serial" in item) return <UnitRow unit={item} />;
+	if ("series" in item) return <FamilyRow family={item} />;
+	if ("models" in item) return <MakeRow make={item} />;
+	return <ModelRow model={item} title={`${item.make} ${item.model}`} />;
+}

@@ -1,0 +1,86 @@
+import type { TFunction } from "i18next";
+import SearchX from "lucide-react-native/icons/search-x";
+import Wrench from "lucide-react-native/icons/wrench";
+import { use, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { Badge } from "@/components/ui/Badge";
+import { GroupedList } from "@/components/ui/GroupedList";
+import { joinDetails } from "@/components/ui/joinDetails";
+import { useKeyboardHeight } from "@/components/ui/useKeyboardHeight";
+import { getSupportState } from "@/domain/catalog/toolSupport";
+import type { EcuUnit } from "@/domain/catalog/types";
+import { listSupportedUnits, type SupportedUnits } from "@/domain/library/supportedUnits";
+import type { SearchIndex } from "@/domain/search/searchIndex";
+import { searchSupportedUnits } from "@/domain/search/searchLibrary";
+import { useCatalog } from "@/stores/CatalogContext";
+import { useIsCompactHeight } from "../hooks/useIsCompactHeight";
+import { SearchContext } from "../SearchContext";
+import { EmptyMessage } from "./EmptyMessage";
+import { PreparingSearch } from "./PreparingSearch";
+import { ToolPicker, type ToolPickerProps } from "./ToolPicker";
+import { UnitRow } from "./UnitRow";
+
+type ToolResultsProps = ToolPickerProps & { index: SearchIndex | null };
+
+/** The Tool segment. Only a search waits for `index`. */
+export function ToolResults({ index, selection, onSelect }: ToolResultsProps) {
+	const { t } = useTranslation();
+	const catalog = useCatalog();
+	const keyboardHeight = useKeyboardHeight();
+	const isPickerHidden = useIsCompactHeight() && keyboardHeight > 0;
+	const { queryText, hasTerms } = use(SearchContext);
+	const { tool, mode } = selection;
+	const labels = { tool: t(`catalog.tools.${tool}`), mode: t(`catalog.modes.${mode}`) };
+	const supported = useMemo(() => listSupportedUnits(catalog, tool, mode), [catalog, tool, mode]);
+	const units = useMemo(() => {
+		if (!hasTerms) return supported.units;
+		return index && searchSupportedUnits(index, supported, queryText);
+	}, [index, supported, queryText, hasTerms]);
+	const section = {
+		key: "units",
+		title: joinDetails([labels.tool, labels.mode]),
+		detail: t("library.unitCount", { count: units?.length ?? 0 }),
+		items: units ?? [],
+	};
+
+	function renderUnit(unit: EcuUnit) {
+		const isLikely = getSupportState(catalog, unit, tool, mode) === "likely";
+		const badge = isLikely && <Badge tone="neutral" label={t("catalog.supportStates.likely")} />;
+		return <UnitRow unit={unit} detail={badge} />;
+	}
+
+	function renderStatus() {
+		if (supported.units.length === 0) {
+			const description = explainMissingUnits(t, supported, labels);
+			return <EmptyMessage icon={Wrench} title={t("library.noUnits")} description={description} />;
+		}
+		if (units === null) return <PreparingSearch />;
+		if (units.length > 0) return undefined;
+		const description = t("library.noMatchesHints.tool");
+		return <EmptyMessage icon={SearchX} title={t("common.noMatches")} description={description} />;
+	}
+
+	return (
+		<GroupedList
+			key={queryText}
+			header={isPickerHidden ? undefined : <ToolPicker selection={selection} onSelect={onSelect} />}
+			footer={renderStatus()}
+			sections={[section]}
+			getItemKey={(unit) => unit.serial}
+			renderItem={renderUnit}
+			bottomInset={keyboardHeight}
+		/>
+	);
+}
+
+/** Distinguishes what the sources rule out from what they do not cover. */
+function explainMissingUnits(
+	t: TFunction,
+	{ unknownCount, unsupportedCount }: SupportedUnits,
+	labels: { tool: string; mode: string },
+): string {
+	if (unsupportedCount === 0) return t("library.tool.noUnitsUnknown", labels);
+	if (unknownCount === 0) return t("library.tool.noUnitsUnsupported", labels);
+	const unsupportedUnits = t("library.unitCount", { count: unsupportedCount });
+	return t("library.tool.noUnitsMixed", { ...labels, unsupportedUnits });
+}
