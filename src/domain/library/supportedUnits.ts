@@ -4,8 +4,8 @@ import type { Catalog, ConnectionMode, EcuUnit, Tool } from "@/domain/catalog/ty
 export type SupportedUnits = {
 	/** The units whose state is "yes" or "likely", sorted by serial. */
 	units: readonly EcuUnit[];
-	/** The index into `Catalog.units` of each item of `units`. */
-	unitIndexes: readonly number[];
+	/** One value per item of `Catalog.units`: 1 if it is in `units`, else 0. */
+	mask: Uint8Array;
 	/** The number of units for which no source says either way. */
 	unknownCount: number;
 	/** The number of units for which a source rules the mode out. */
@@ -18,15 +18,15 @@ export function listSupportedUnits(
 	mode: ConnectionMode,
 ): SupportedUnits {
 	const units: EcuUnit[] = [];
-	const unitIndexes: number[] = [];
+	const mask = new Uint8Array(catalog.units.length);
 	let unknownCount = 0;
 	catalog.units.forEach((unit, unitIndex) => {
 		const state = getSupportState(catalog, unit, tool, mode);
 		if (state === "unknown") unknownCount++;
 		if (state !== "yes" && state !== "likely") return;
 		units.push(unit);
-		unitIndexes.push(unitIndex);
+		mask[unitIndex] = 1;
 	});
 	const unsupportedCount = catalog.units.length - units.length - unknownCount;
-	return { units, unitIndexes, unknownCount, unsupportedCount };
+	return { units, mask, unknownCount, unsupportedCount };
 }

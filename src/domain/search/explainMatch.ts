@@ -2,9 +2,8 @@ import { normalizeOemNumber } from "@/domain/catalog/oemNumber";
 import type { Catalog, EcuUnit, Vehicle } from "@/domain/catalog/types";
 import { listUnitVehicles } from "@/domain/catalog/vehicles";
 import { listVehicleNames, parseName, scoreName } from "./names";
-import { listNumberFragments } from "./numberFragments";
+import { getRevisionFragment, listNumberFragments, normalizeRevision } from "./numberFragments";
 import type { SearchQuery } from "./parseQuery";
-import { normalizeSearchText } from "./searchText";
 
 /** Above any sum of name scores, so that the vehicle that matches most terms is the best. */
 const MATCHED_TERM_SCORE = 100;
@@ -41,9 +40,10 @@ function scoreVehicle(vehicle: Vehicle, query: SearchQuery): number {
 }
 
 function matchesRevision({ model, familyId }: EcuUnit, query: SearchQuery): boolean {
-	const text = normalizeSearchText(query.tokenText);
+	const fragment = getRevisionFragment(query);
+	if (fragment === null) return false;
 	return (
-		normalizeSearchText(model).startsWith(text) && !normalizeSearchText(familyId).startsWith(text)
+		normalizeRevision(model).includes(fragment) && !normalizeRevision(familyId).includes(fragment)
 	);
 }
 

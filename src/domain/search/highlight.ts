@@ -1,9 +1,13 @@
 import { listNumberFragments } from "./numberFragments";
-import { joinQueryWords, type SearchQuery, type SearchTerm } from "./parseQuery";
+import type { SearchQuery } from "./parseQuery";
 import { foldSearchText } from "./searchText";
-import { TOKEN_PATTERN } from "./tokens";
 
 const OPTIONAL_SEPARATORS = "[ .,/+-]*?";
+const WORD_START = "(?<![\\w.])";
+const WORD_END = "(?![\\w.])";
+const NUMBER_START = "(?<![\\d.])";
+const LETTERS_START = "(?<![a-z])";
+const PATTERNS_BY_CHARACTER: Record<string, string> = { ".": "[.,]", ",": "[.,]", "+": "\\+?" };
 
 export type TextPart = { text: string; startIndex: number; isMatch: boolean };
 
@@ -16,34 +20,36 @@ export type Highlighter = {
 type TextRange = { start: number; end: number };
 
 export function createHighlighter(query: SearchQuery): Highlighter {
-	const terms =
-		query.words.length > 1 ? [...query.terms, ...joinQueryWords(query).terms] : query.terms;
-	const termPatterns = terms.map(createTermPattern);
-	const fragmentPatterns = listNumberFragments(query).map(createPattern);
+	const { words } = query;
+	const namePatterns = words.map((word, index) =>
+		createWordPattern(word, index === words.length - 1),
+	);
+	if (words.length > 1) namePatterns.push(createWordPattern(words.join(""), true));
+	const fragmentPatterns = listNumberFragments(query).map(
+		(fragment) => new RegExp(allowSeparators(fragment), "gi"),
+	);
 	return {
-		splitName: (text) => splitText(text, findNameRanges(text, termPatterns)),
+		splitName: (text) => splitText(text, findRanges(foldEachCharacter(text), namePatterns)),
 		splitNumber: (text) => splitText(text, findRanges(text, fragmentPatterns)),
 	};
 }
 
-function createTermPattern({ tokenText }: SearchTerm): RegExp {
-	return createPattern(tokenText.replaceAll(" ", ""));
+/** Matches display text where the word's `SearchTerm` matches the name. */
+function createWordPattern(word: string, isLastWord: boolean): RegExp {
+	if (word.length === 1) return new RegExp(WORD_START + word + (isLastWord ? "" : WORD_END), "g");
+	return new RegExp((/^\d/.test(word) ? NUMBER_START : LETTERS_START) + allowSeparators(word), "g");
 }
 
-/** Matches `text` with any separators between its characters. It holds no syntax but "." and "+". */
-function createPattern(text: string): RegExp {
-	const characters = [...text].map((character) =>
-		character.replace(".", "[.,]").replace("+", "\\+?"),
-	);
-	return new RegExp(characters.join(OPTIONAL_SEPARATORS), "gi");
+/** `text` consists of letters, digits and the characters in `PATTERNS_BY_CHARACTER`. */
+function allowSeparators(text: string): string {
+	return [...text]
+		.map((character) => PATTERNS_BY_CHARACTER[character] ?? character)
+		.join(OPTIONAL_SEPARATORS);
 }
 
-function findNameRanges(text: string, patterns: readonly RegExp[]): TextRange[] {
-	if (patterns.length === 0) return [];
-	// Folds one character at a time, so that indexes stay valid in `text`.
-	const foldedText = text.replace(/[^ -~]/g, (character) => foldSearchText(character)[0] ?? " ");
-	const tokenStarts = [...foldedText.matchAll(TOKEN_PATTERN)].map((token) => token.index);
-	return findRanges(foldedText, patterns).filter(({ start }) => tokenStarts.includes(start));
+/** Preserves the length, so that indexes into the result are valid in `text`. */
+function foldEachCharacter(text: string): string {
+	return text.replace(/[^ -~]/g, (character) => foldSearchText(character)[0] ?? " ").toLowerCase();
 }
 
 function findRanges(text: string, patterns: readonly RegExp[]): TextRange[] {

@@ -1,17 +1,18 @@
 import { forEachInSteps, type Steps } from "@/domain/library/steps";
-import { type Name, parseName, scoreName } from "./names";
-import type { SearchQuery, SearchTerm } from "./parseQuery";
-import type { Scores } from "./scores";
+import { type Name, parseName } from "./names";
+import type { SearchTerm } from "./parseQuery";
 
-const TOKEN_INITIAL_PATTERN = /(?<= )\S/g;
+/** A delimiter and the character after it. */
+const INITIAL_PATTERN = /[ _][^ _]/g;
+const INITIAL_LENGTH = 2;
 
 type IndexedName = Name & { rowIndexes: number[] };
 
-/** An inverted index from names (of families, makes, models, engines) to the rows that have them. */
+/** An inverted index from each distinct name to the rows that have it. */
 export type NameIndex = {
 	rowCount: number;
 	namesByText: Map<string, IndexedName>;
-	/** Lists a name under the first character of each of its tokens. */
+	/** Lists a name under the initial of each of its words and tokens. */
 	namesByInitial: Map<string, IndexedName[]>;
 };
 
@@ -34,49 +35,18 @@ export function appendRow(index: NameIndex, texts: readonly string[]): void {
 	}
 }
 
+/** Returns a superset of the names that `term` matches. */
+export function listCandidateNames(index: NameIndex, term: SearchTerm): readonly IndexedName[] {
+	return index.namesByInitial.get(term.prefixText.slice(0, INITIAL_LENGTH)) ?? [];
+}
+
 function addName(index: NameIndex, text: string, rowIndex: number): void {
 	const { tokenText, searchText } = parseName(text);
 	const name = { tokenText, searchText, rowIndexes: [rowIndex] };
 	index.namesByText.set(text, name);
-	for (const initial of searchText.match(TOKEN_INITIAL_PATTERN) ?? []) {
+	for (const initial of new Set(searchText.match(INITIAL_PATTERN))) {
 		const names = index.namesByInitial.get(initial);
-		if (!names) index.namesByInitial.set(initial, [name]);
-		else if (names.at(-1) !== name) names.push(name);
+		if (names) names.push(name);
+		else index.namesByInitial.set(initial, [name]);
 	}
-}
-
-/** Scores the rows in which every term matches a name. Returns null if there is no such row. */
-export function scoreRows(index: NameIndex, query: SearchQuery): Scores | null {
-	let scores: Scores | null = null;
-	for (const term of query.terms) {
-		scores = addTermScores(index, term, query, scores);
-		if (scores === null) break;
-	}
-	return scores;
-}
-
-/** Adds the score of each row's best name for `term`. `previousScores` is null for the first term. */
-function addTermScores(
-	index: NameIndex,
-	term: SearchTerm,
-	query: SearchQuery,
-	previousScores: Scores | null,
-): Scores | null {
-	const scores = new Uint16Array(index.rowCount);
-	let hasMatch = false;
-	index.namesByInitial.get(term.prefixText.charAt(1))?.forEach((name) => {
-		const nameScore = scoreName(name, term, query);
-		if (nameScore === 0) return;
-		const { rowIndexes } = name;
-		// Without a JIT, for...of would double the time of this loop.
-		for (let position = 0; position < rowIndexes.length; position++) {
-			const rowIndex = rowIndexes[position] as number;
-			const previousScore = previousScores?.[rowIndex];
-			if (previousScore === 0) continue;
-			const score = (previousScore ?? 0) + nameScore;
-			if (score > (scores[rowIndex] as number)) scores[rowIndex] = score;
-			hasMatch = true;
-		}
-	});
-	return hasMatch ? scores : null;
 }

@@ -1,7 +1,7 @@
 import type { EcuFamily, Vehicle } from "@/domain/catalog/types";
 import type { SearchQuery, SearchTerm } from "./parseQuery";
 import { NAME_SCORES } from "./scores";
-import { formatTokens, joinTokens } from "./tokens";
+import { formatTokens, formatWords, joinTokens } from "./tokens";
 
 const MAKE_ALIASES = new Map([
 	["Volkswagen", ["VW"]],
@@ -9,11 +9,13 @@ const MAKE_ALIASES = new Map([
 	["Chevrolet", ["Chevy"]],
 ]);
 const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX"];
+/** Any space but the one in "C 220". */
+const ENGINE_SEPARATOR_PATTERN = /(?<!^[A-Z]+) /;
 
 /** The name of a family, make, model, generation or engine, prepared for matching. */
 export type Name = {
 	tokenText: string;
-	/** The tokens of the name and its aliases, with and without separators: " c class cclass ". */
+	/** The name and its aliases as tokens, joined tokens and words: " c class  cclass _c_class_". */
 	searchText: string;
 };
 
@@ -21,28 +23,30 @@ export function listFamilyNames({ id, aliases }: EcuFamily): string[] {
 	return [id, ...aliases];
 }
 
+/** Each part of an engine is a name, because parts such as "TDI" repeat and whole engines do not. */
 export function listVehicleNames({ make, model, generation, engine }: Vehicle): string[] {
-	return [make, model, generation, engine].filter((name) => name !== null);
+	const engineParts = engine?.split(ENGINE_SEPARATOR_PATTERN) ?? [];
+	return [make, model, generation].filter((name) => name !== null).concat(engineParts);
 }
 
 export function parseName(text: string): Name {
-	const tokenText = formatTokens(text);
-	const spellings = [tokenText, ...listAliases(text).map(formatTokens)];
-	const searchText = [...new Set([...spellings, ...spellings.map(joinTokens)])].join("");
-	return { tokenText, searchText };
+	const spellings = [text, ...listAliases(text)];
+	const tokenTexts = spellings.map(formatTokens);
+	const forms = tokenTexts.concat(tokenTexts.map(joinTokens), spellings.map(formatWords));
+	return { tokenText: tokenTexts[0] as string, searchText: [...new Set(forms)].join("") };
 }
 
 /** Returns 0 if `term` does not match `name`. */
 export function scoreName(name: Name, term: SearchTerm, query: SearchQuery): number {
 	if (!name.searchText.includes(term.prefixText)) return 0;
-	if (!name.searchText.includes(term.tokenText)) return NAME_SCORES.tokenPrefix;
+	if (!name.searchText.includes(term.wholeText)) return NAME_SCORES.tokenPrefix;
 	return query.tokenText.includes(name.tokenText) ? NAME_SCORES.wholeName : NAME_SCORES.wholeTokens;
 }
 
 /** Returns the other spellings of a make, model or generation in the app's languages. */
 function listAliases(name: string): string[] {
 	const generationNumber = ROMAN_NUMERALS.indexOf(name) + 1;
-	if (generationNumber > 0) return [`Mk${generationNumber}`];
+	if (generationNumber > 0) return [`Mk ${generationNumber}`];
 	if (name.endsWith("-Class")) return [name.replace("Class", "Klasse"), `${name}e`];
 	if (name.endsWith(" Series")) return [name.replace(" Series", "er")];
 	return MAKE_ALIASES.get(name) ?? [];

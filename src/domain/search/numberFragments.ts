@@ -14,7 +14,7 @@ export function getNumberFragments(query: SearchQuery): NumberFragments | null {
 	const text = normalizeSearchText(query.tokenText).toUpperCase();
 	if (text.length < MIN_FRAGMENT_LENGTH || !/\d/.test(text) || hasDisplacement(query)) return null;
 	// Letters that resemble digits are replaced only from the start of a serial: "S60" is a Volvo.
-	const serial = normalizeTypedSerial(query.words.join(""));
+	const serial = normalizeTypedSerial(text);
 	return { serial: serial.startsWith(SERIAL_START) ? serial : text, oemNumber: text };
 }
 
@@ -22,6 +22,20 @@ export function getNumberFragments(query: SearchQuery): NumberFragments | null {
 export function listNumberFragments(query: SearchQuery): string[] {
 	const fragments = [query, splitMixedQuery(query).numberQuery].map(getNumberFragments);
 	return [...new Set(fragments.flatMap((item) => (item ? [item.serial, item.oemNumber] : [])))];
+}
+
+/** Keeps a separator only between digits, so that EDC16C3-4.1 differs from EDC16C34-1. */
+export function normalizeRevision(text: string): string {
+	return text
+		.toUpperCase()
+		.replace(/(?<!\d)\W|\W(?!\d)/g, "")
+		.replace(/\W/g, ".");
+}
+
+/** Reads the query as a type with its hardware revision, such as "edc16c2-7.44". */
+export function getRevisionFragment({ words }: SearchQuery): string | null {
+	const fragment = normalizeRevision(words.join(" "));
+	return /^[A-Z]+\d/.test(fragment) ? fragment : null;
 }
 
 /** Returns true for "0" and "02", the first keystrokes of any serial. */

@@ -1,36 +1,37 @@
 import { MANUFACTURER } from "@/domain/catalog/types";
-import { formatTokens, joinTokens } from "./tokens";
+import { formatTokens, formatWords, joinTokens, splitWords } from "./tokens";
 
-/** Any separator ends a word, except a point or comma between digits. */
-const WORD_PATTERN = /(?:\d[.,](?=\d)|[\p{L}\p{M}\d])+\+?/gu;
 const DISPLACEMENT_PATTERN = /^[1-9][.,]\d(?![\d.,])/;
 const NUMBER_GROUP_PATTERN = /^\d|\d{3}/;
+/** Where a space is missing in "golf1.9", "1.8t" and "c220cdi". */
+const MISSING_SPACE_PATTERN = /(?<=[a-z]{4})(?=\d)|(?<=^\d[.,]\d)(?=[a-z])|(?<=\d)(?=[a-z]{3})/;
 
 export type SearchTerm = {
-	/** Occurs in the tokens of a name that has a token starting with the term: " 1.9 td". */
+	/** Occurs in the `searchText` of each name that the term matches: " edc 17 c". */
 	prefixText: string;
-	/** Occurs only if the term also ends at the end of a token: " 1.9 tdi ". */
-	tokenText: string;
+	/** Occurs only if the match is not cut short: " edc 17 c ". */
+	wholeText: string;
 };
 
 export type SearchQuery = {
-	/** As typed. */
+	/** Without case or accents. */
 	words: readonly string[];
-	/** One per distinct word. A query without terms matches everything. */
+	/** One per word. A query without terms matches everything. */
 	terms: readonly SearchTerm[];
 	/** The tokens of all words, in typed order. */
 	tokenText: string;
 };
 
 export function parseQuery(text: string): SearchQuery {
-	const words = text.normalize("NFKC").match(WORD_PATTERN) ?? [];
+	const words = splitWords(text).flatMap((word) => word.split(MISSING_SPACE_PATTERN));
 	// Every unit has this manufacturer, so the word selects nothing.
-	return createQuery(words.filter((word) => word.toLowerCase() !== MANUFACTURER.toLowerCase()));
+	return createQuery(words.filter((word) => word !== MANUFACTURER.toLowerCase()));
 }
 
 /** Reads the words as one name that was typed with other separators: "med17 5 5". */
-export function joinQueryWords(query: SearchQuery): SearchQuery {
-	return { ...query, terms: [createTerm(joinTokens(query.tokenText))] };
+export function createJoinedTerm(query: SearchQuery): SearchTerm | null {
+	if (query.words.length < 2 || DISPLACEMENT_PATTERN.test(query.words.join(" "))) return null;
+	return createTokenTerm(joinTokens(query.tokenText));
 }
 
 /** Separates the groups of a part number from the names around it: "golf 03g 906 021". */
@@ -41,7 +42,7 @@ export function splitMixedQuery({ words }: SearchQuery) {
 	};
 }
 
-/** Returns true if a word is an engine size, such as "1.9" or "1,9tdi". */
+/** Returns true if a word is an engine size, such as "1.9" or "1,9". */
 export function hasDisplacement({ words }: SearchQuery): boolean {
 	return words.some((word) => DISPLACEMENT_PATTERN.test(word));
 }
@@ -51,14 +52,23 @@ function isNumberGroup(word: string): boolean {
 }
 
 function createQuery(words: readonly string[]): SearchQuery {
-	return {
-		words,
-		terms: [...new Set(words)].map(createTerm),
-		tokenText: formatTokens(words.join(" ")),
-	};
+	const terms = words.map((word, index) =>
+		word.length === 1
+			? createCharacterTerm(word, index === words.length - 1)
+			: createTokenTerm(formatTokens(word)),
+	);
+	return { words, terms, tokenText: formatTokens(words.join(" ")) };
 }
 
-function createTerm(word: string): SearchTerm {
-	const tokenText = formatTokens(word);
-	return { tokenText, prefixText: tokenText.replace(/\+? $/, "") };
+function createTokenTerm(tokenText: string): SearchTerm {
+	return { wholeText: tokenText, prefixText: tokenText.replace(/\+? $/, "") };
+}
+
+/**
+ * A single character occurs in most names. It matches a whole word, as in "c class", or the start
+ * of a word while the user may still be typing it.
+ */
+function createCharacterTerm(character: string, isLastWord: boolean): SearchTerm {
+	const wholeText = formatWords(character);
+	return { wholeText, prefixText: isLastWord ? wholeText.slice(0, -1) : wholeText };
 }

@@ -1,9 +1,14 @@
-import { scoreRows } from "./nameIndex";
-import { getNumberFragments } from "./numberFragments";
+import { getNumberFragments, getRevisionFragment } from "./numberFragments";
 import { scoreFragment } from "./numberIndex";
-import { joinQueryWords, type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { type SearchQuery, splitMixedQuery } from "./parseQuery";
 import { scoreNames } from "./scoreNames";
-import { multiplyScores, OEM_NUMBER_SCORES, type Scores, SERIAL_SCORES } from "./scores";
+import {
+	multiplyScores,
+	OEM_NUMBER_SCORES,
+	REVISION_SCORES,
+	type Scores,
+	SERIAL_SCORES,
+} from "./scores";
 import type { SearchIndex } from "./searchIndex";
 
 /** Returns one score per unit, or null if no unit matches. */
@@ -11,8 +16,7 @@ export function scoreUnits(index: SearchIndex, query: SearchQuery): Scores | nul
 	return (
 		addNumberScores(index, query, scoreUnitNames(index, query)) ??
 		scoreMixedQuery(index, query) ??
-		// Last, because without its separators the revision EDC16C3-4.1 reads as the family EDC16C34.
-		scoreRows(index.revisionNames, joinQueryWords(query))
+		scoreRevisions(index, query)
 	);
 }
 
@@ -59,4 +63,11 @@ function scoreMixedQuery(index: SearchIndex, query: SearchQuery): Scores | null 
 		else hasMatch = true;
 	}
 	return hasMatch ? numberScores : null;
+}
+
+function scoreRevisions(index: SearchIndex, query: SearchQuery): Scores | null {
+	const fragment = getRevisionFragment(query);
+	if (fragment === null) return null;
+	const scores = new Uint16Array(index.catalog.units.length);
+	return scoreFragment(index.revisions, fragment, REVISION_SCORES, scores) > 0 ? scores : null;
 }

@@ -4,6 +4,7 @@ import { listMakesInSteps, type Make, type VehicleModel } from "@/domain/library
 import { forEachInSteps, runAllSteps, type Steps } from "@/domain/library/steps";
 import { appendRow, buildNameIndex, type NameIndex } from "./nameIndex";
 import { listFamilyNames, listVehicleNames } from "./names";
+import { normalizeRevision } from "./numberFragments";
 import { buildNumberIndex, type NumberIndex } from "./numberIndex";
 
 export type SearchIndex = {
@@ -24,10 +25,10 @@ export type SearchIndex = {
 	unitNames: NameIndex;
 	/** The unit of each row of `unitNames` that follows the first `catalog.units.length` rows. */
 	extraRowUnitIndexes: readonly number[];
-	/** One row per unit: its Bosch type with the hardware revision. */
-	revisionNames: NameIndex;
 	serials: NumberIndex;
 	oemNumbers: NumberIndex;
+	/** The Bosch type of each unit that has a hardware revision. */
+	revisions: NumberIndex;
 };
 
 export function buildSearchIndex(catalog: Catalog): SearchIndex {
@@ -49,9 +50,11 @@ export function* buildSearchIndexInSteps(catalog: Catalog): Steps<SearchIndex> {
 		models,
 		modelNames: yield* buildNameIndex(models, ({ make, model }) => [make, model]),
 		...(yield* indexUnitNames(catalog)),
-		revisionNames: yield* buildNameIndex(units, (unit) => [unit.model]),
 		serials: yield* buildNumberIndex(units, (unit) => [unit.serial]),
 		oemNumbers: yield* buildNumberIndex(units, (unit) => unit.oemNumbers.map(normalizeOemNumber)),
+		revisions: yield* buildNumberIndex(units, ({ model, familyId }) =>
+			model === familyId ? [] : [normalizeRevision(model)],
+		),
 	};
 }
 

@@ -43,13 +43,10 @@ export function searchVehicles(index: SearchIndex, queryText: string): VehicleRe
 /** Searches the Tool segment. */
 export function searchSupportedUnits(
 	index: SearchIndex,
-	{ units, unitIndexes }: SupportedUnits,
+	{ units, mask }: SupportedUnits,
 	queryText: string,
 ): readonly EcuUnit[] {
 	const query = parseQuery(queryText);
 	if (query.terms.length === 0 || isSerialStart(query)) return units;
-	const unitScores = scoreUnits(index, query);
-	if (unitScores === null) return [];
-	const scores = new Uint16Array(unitIndexes.map((unitIndex) => unitScores[unitIndex] as number));
-	return rankByScore(units, scores);
+	return rankByScore(index.catalog.units, scoreUnits(index, query), mask);
 }
