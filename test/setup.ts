@@ -26,6 +26,8 @@ View.prototype.componentDidMount = function reportLayout() {
 // LegendList measures its viewport and its rows. The preset's `measure` never calls back.
 ScrollView.prototype.measure = (callback) => callback(0, 0, 390, 700);
 View.prototype.measure = (callback) => callback(0, 0, 390, 56);
+// The bottom sheet warns unless `findNodeHandle` finds a tag on its scroll view.
+ScrollView.prototype._nativeTag = 1;
 
 let consoleMessages: string[] = [];
 

@@ -9,6 +9,7 @@ const persistentStorage: KeyValueStorage = {
 	getString: (key) => localStorage.getItem(key) ?? undefined,
 	setString: (key, value) => localStorage.setItem(key, value),
 	removeKey: (key) => localStorage.removeItem(key),
+	eraseRemovedValues: () => {},
 };
 
 function createCatalogReader(failureCount: number): Services["readCatalogAsset"] {

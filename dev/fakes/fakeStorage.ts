@@ -41,6 +41,7 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}): 
 			countWrite(key);
 			entries.delete(key);
 		},
+		eraseRemovedValues: () => {},
 		corruptValues: () => {
 			for (const key of entries.keys()) entries.set(key, CORRUPT_VALUE);
 		},
