@@ -106,6 +106,13 @@ describe("editing", () => {
 		expect(getState().records).toEqual([]);
 		expect(storage.entries.size).toBe(0);
 	});
+
+	it("erases the removed values once no page is left", () => {
+		const { getState, storage } = openStore();
+		storage.eraseRemovedValues = jest.fn(() => storage.entries.size);
+		getState().clearRecords();
+		expect(storage.eraseRemovedValues).toHaveReturnedWith(0);
+	});
 });
 
 describe("a failed write", () => {

@@ -75,7 +75,8 @@ export function createHistoryStore({ storage, onWriteError, isEnabled }: History
 				);
 			},
 			saveNote: (id, note) => {
-				const isSaved = get().updateRecord(id, { note });
+				const isUnchanged = historyStorage.findEntry(id)?.record.note === note;
+				const isSaved = isUnchanged || get().updateRecord(id, { note });
 				set({ unsavedNotes: { ...get().unsavedNotes, [id]: isSaved ? undefined : note } });
 				return isSaved;
 			},

@@ -89,6 +89,7 @@ export function createHistoryStorage(storage: KeyValueStorage) {
 			pagesByKey.set(pageKey, []);
 			sortedEntries = null;
 		}
+		storage.eraseRemovedValues();
 	}
 
 	return {

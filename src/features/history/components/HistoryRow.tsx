@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MatchBadge } from "@/components/catalog/MatchBadge";
@@ -27,6 +28,7 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	const catalog = useCatalog();
 	const { isNarrow, isLargeText } = useLayoutClass();
 	const deleteRecord = useDeleteRecord(record.id);
+	const [isSwiping, setIsSwiping] = useState(false);
 
 	const serial = getRecordSerial(record);
 	const spokenSerial = serial === null ? t("history.noSerial") : spellSerial(serial);
@@ -35,6 +37,11 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	const matchLabel = t(`catalog.matchKinds.${record.matchKind}`);
 	const badge = <MatchBadge matchKind={record.matchKind} />;
 	const isBadgeStacked = isLargeText || (isNarrow && isEditing);
+
+	function openResult() {
+		// A press during a swipe would open a record that is about to be deleted.
+		if (!isSwiping) navigation.navigate("Result", { source: "history", recordId: record.id });
+	}
 
 	const subtitle = (
 		<>
@@ -53,7 +60,7 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	return (
 		<View style={styles.container}>
 			<View style={styles.record}>
-				<SwipeToDelete onDelete={deleteRecord}>
+				<SwipeToDelete onDelete={deleteRecord} onSwipingChange={setIsSwiping}>
 					<Row
 						aria-label={joinDetails([spokenSerial, time, model, matchLabel, record.note], ", ")}
 						accessibilityActions={[{ name: "delete", label: t("history.delete") }]}
@@ -63,9 +70,7 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 						title={serial === null ? t("history.noSerial") : <SerialText serial={serial} />}
 						subtitle={subtitle}
 						accessory={isBadgeStacked ? null : badge}
-						onPress={() =>
-							navigation.navigate("Result", { source: "history", recordId: record.id })
-						}
+						onPress={openResult}
 					/>
 				</SwipeToDelete>
 			</View>

@@ -12,14 +12,18 @@ import { createThemedStyles, useThemedStyles } from "@/theme/theme";
 
 /** The row springs back when it is released before the whole Delete label shows. */
 const DELETE_THRESHOLD_POINTS = 88;
+/** Stiffer than the default, because the record is deleted only when the spring has settled. */
+const RELEASE_SPRING = { mass: 0.5, energyThreshold: 1e-4 };
 
 type SwipeToDeleteProps = {
 	/** Returns false when the deletion failed. */
 	onDelete: () => boolean;
+	/** Receives true when a drag starts, and false once the row is back at rest. */
+	onSwipingChange: (isSwiping: boolean) => void;
 	children: ReactNode;
 };
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, onSwipingChange, children }: SwipeToDeleteProps) {
 	const swipeableRef = useRef<SwipeableMethods>(null);
 
 	function deleteOrClose() {
@@ -31,6 +35,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
 			ref={swipeableRef}
 			rightThreshold={DELETE_THRESHOLD_POINTS}
 			renderRightActions={() => <DeleteBackground />}
+			animationOptions={RELEASE_SPRING}
+			onSwipeableOpenStartDrag={() => onSwipingChange(true)}
+			onSwipeableClose={() => onSwipingChange(false)}
 			onSwipeableOpen={deleteOrClose}
 		>
 			{children}

@@ -10,13 +10,10 @@ export function useNoteDraft(recordId: string) {
 	const unsavedNote = useHistoryStore((state) => state.unsavedNotes[recordId]);
 	const saveNote = useHistoryStore((state) => state.saveNote);
 	const [draft, setDraft] = useState(unsavedNote ?? savedNote ?? "");
-	const hasSaveFailed = unsavedNote !== undefined;
 
 	/** Returns false when the write failed. */
 	function saveDraft(): boolean {
-		const note = draft.trim();
-		if (note === savedNote && !hasSaveFailed) return true;
-		return saveNote(recordId, note);
+		return saveNote(recordId, draft.trim());
 	}
 
 	const saveLatestDraft = useEffectEvent(saveDraft);
@@ -28,5 +25,5 @@ export function useNoteDraft(recordId: string) {
 		};
 	}, []);
 
-	return { draft, setDraft, saveDraft, hasSaveFailed };
+	return { draft, setDraft, saveDraft, hasSaveFailed: unsavedNote !== undefined };
 }
