@@ -18,6 +18,7 @@ import { CatalogContext } from "@/stores/CatalogContext";
 import { createStores } from "@/stores/createStores";
 import { StoresContext, useSettingsStore } from "@/stores/StoresContext";
 import { useCatalogLoader } from "@/stores/useCatalogLoader";
+import { usePreloadHistory } from "@/stores/usePreloadHistory";
 import { fontAssets } from "@/theme/fonts";
 import { ColorSchemeContext } from "@/theme/theme";
 
@@ -71,6 +72,7 @@ function AppContent() {
 	// Without its fonts the app still works, in the system font.
 	const isReady = (areFontsLoaded || fontError !== null) && loadState.status !== "loading";
 
+	usePreloadHistory(isReady);
 	useEffect(() => {
 		if (isReady) hideSplashScreen();
 	}, [isReady, hideSplashScreen]);

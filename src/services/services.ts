@@ -5,6 +5,8 @@ export type KeyValueStorage = {
 	getString: (key: string) => string | undefined;
 	setString: (key: string, value: string) => void;
 	removeKey: (key: string) => void;
+	/** Rewrites the storage file, so that it no longer contains removed or replaced values. */
+	eraseRemovedValues: () => void;
 };
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */

@@ -46,6 +46,8 @@ export const textVariants = {
 	caption: { fontFamily: regular, fontSize: 11, lineHeight: 15, maxScale: 2 },
 	/** Segments and chips, several of which share one line. */
 	control: { fontFamily: medium, fontSize: 15, lineHeight: 20, maxScale: 1.3 },
+	/** Text over the camera preview, which must leave the guide box visible. */
+	hint: { fontFamily: medium, fontSize: 14, lineHeight: 18, maxScale: 1.3 },
 	/** Tab labels and grid cells, whose width is fixed. */
 	controlSmall: { fontFamily: medium, fontSize: 11, lineHeight: 14, maxScale: 1.3 },
 	sectionLabel: {

@@ -29,8 +29,11 @@ export function MarkedSerial({
 	const { t } = useTranslation();
 	const { colors } = useTheme();
 	const markColors = toneColors[MARK_TONES[markKind]];
-	const groupGap = textVariants[variant].fontSize / 4;
-	const markStyle = { backgroundColor: colors[markColors.background], borderRadius: groupGap };
+	const groupGap = textVariants[variant].fontSize * 0.3;
+	const markStyle = {
+		backgroundColor: colors[markColors.background],
+		borderRadius: groupGap * 0.75,
+	};
 	const positions = markedIndexes.map((index) => index + 1).join(", ");
 	const markDescription =
 		positions && t(`catalog.marks.${markKind}`, { positions, count: markedIndexes.length });

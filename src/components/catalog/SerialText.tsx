@@ -32,5 +32,5 @@ export function SerialText({
 
 const styles = StyleSheet.create({
 	// A monospace space is as wide as a digit.
-	space: { fontFamily: fontFamilies.regular },
+	space: { fontFamily: fontFamilies.regular, letterSpacing: 1.5 },
 });

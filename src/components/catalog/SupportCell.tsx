@@ -16,13 +16,18 @@ const STATE_APPEARANCES = {
 	unknown: { icon: CircleQuestionMark, color: "textSecondary", styleName: "unknown" },
 } as const;
 
-export function SupportCell({ state, style, ...props }: ViewProps & { state: SupportState }) {
+type SupportCellProps = ViewProps & { state: SupportState; heading?: string };
+
+export function SupportCell({ state, heading, style, ...props }: SupportCellProps) {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
 	const { icon, color, styleName } = STATE_APPEARANCES[state];
 	return (
 		<View style={[styles.cell, styles[styleName], style]} {...props}>
-			<Icon icon={icon} size={18} strokeWidth={2} color={color} />
+			<View style={styles.iconLine}>
+				{heading && <Text variant="controlSmall">{heading}</Text>}
+				<Icon icon={icon} size={18} strokeWidth={2} color={color} />
+			</View>
 			<Text variant="controlSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
 				{t(`catalog.supportStates.${state}`)}
 			</Text>
@@ -37,9 +42,12 @@ const themedStyles = createThemedStyles(({ colors }) => ({
 		justifyContent: "center",
 		gap: spacing.xxs,
 		paddingVertical: spacing.xs,
+		borderWidth: 1,
+		borderColor: "transparent",
 		borderRadius: radii.tile,
 	},
+	iconLine: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
 	supported: { backgroundColor: colors.successBackground },
 	unsupported: { backgroundColor: colors.surfaceMuted },
-	unknown: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.borderDashed },
+	unknown: { borderStyle: "dashed", borderColor: colors.borderDashed },
 }));

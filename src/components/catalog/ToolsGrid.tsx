@@ -30,18 +30,7 @@ export function ToolsGrid({ familyId, serial }: ToolSupportTarget) {
 			<SectionLabel title={t("catalog.toolsHeading")} />
 			<Card>
 				<View style={styles.grid}>
-					<View aria-hidden style={[styles.cells, !isNarrow && styles.cellsBesideName]}>
-						{CONNECTION_MODES.map((mode) => (
-							<Text
-								key={mode}
-								variant="sectionLabel"
-								color="textSecondary"
-								style={styles.columnLabel}
-							>
-								{t(`catalog.modes.${mode}`)}
-							</Text>
-						))}
-					</View>
+					{!isNarrow && <ColumnHeadings />}
 					{resolveToolSupport(catalog, { familyId, serial }).map((support) => (
 						<ToolRow key={support.tool} support={support} isStacked={isNarrow} />
 					))}
@@ -61,6 +50,20 @@ export function ToolsGrid({ familyId, serial }: ToolSupportTarget) {
 	);
 }
 
+function ColumnHeadings() {
+	const { t } = useTranslation();
+	return (
+		<View aria-hidden style={[styles.cells, styles.cellsBesideName]}>
+			{CONNECTION_MODES.map((mode) => (
+				<Text key={mode} variant="sectionLabel" color="textSecondary" style={styles.columnLabel}>
+					{t(`catalog.modes.${mode}`)}
+				</Text>
+			))}
+		</View>
+	);
+}
+
+/** A stacked row has the name above the cells, and each cell names its mode. */
 function ToolRow({ support, isStacked }: { support: ToolSupport; isStacked: boolean }) {
 	const { t } = useTranslation();
 	const toolName = t(`catalog.tools.${support.tool}`);
@@ -75,15 +78,13 @@ function ToolRow({ support, isStacked }: { support: ToolSupport; isStacked: bool
 			<View style={[styles.cells, !isStacked && styles.cellsBesideName]}>
 				{CONNECTION_MODES.map((mode) => {
 					const state = support.states[mode];
-					const label = [
-						toolName,
-						t(`catalog.modes.${mode}`),
-						t(`catalog.supportStates.${state}`),
-					].join(", ");
+					const modeName = t(`catalog.modes.${mode}`);
+					const label = `${toolName}, ${modeName}, ${t(`catalog.supportStates.${state}`)}`;
 					return (
 						<SupportCell
 							key={mode}
 							state={state}
+							heading={isStacked ? modeName : undefined}
 							accessible
 							role="img"
 							aria-label={label}
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
 		columnGap: spacing.sm,
 	},
 	cells: { flexDirection: "row", gap: 6 },
-	cellsBesideName: { width: 204, alignSelf: "flex-end" },
+	cellsBesideName: { width: "63%", minWidth: 192, marginLeft: "auto" },
 	columnLabel: { flex: 1, textAlign: "center" },
 	fill: { flex: 1 },
 	sourcesButton: {

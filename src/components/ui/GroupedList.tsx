@@ -6,10 +6,16 @@ import { createThemedStyles, useThemedStyles } from "@/theme/theme";
 import { Divider } from "./Divider";
 import { flattenSections, type ListEntry, type ListSection } from "./flattenSections";
 import { SectionLabel } from "./SectionLabel";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 /** LegendList does work for each entry on each data change, so it receives them in pages. */
 const PAGE_ITEM_COUNT = 100;
 const ESTIMATED_ROW_HEIGHT = 64;
+/** Scrolling closes the keyboard, and the first tap on a row presses that row. */
+const OPEN_KEYBOARD_PROPS = {
+	keyboardDismissMode: "on-drag",
+	keyboardShouldPersistTaps: "handled",
+} as const;
 
 type GroupedListProps<Item> = {
 	sections: readonly ListSection<Item>[];
@@ -18,7 +24,7 @@ type GroupedListProps<Item> = {
 	/** Scrolls with the list. */
 	header?: ReactElement;
 	footer?: ReactElement;
-	/** Extra space after the last row, for whatever covers the bottom of the list. */
+	/** Extra space after the last row, such as the home bar. The keyboard is handled. */
 	bottomInset?: number;
 };
 
@@ -32,6 +38,7 @@ export function GroupedList<Item>({
 	bottomInset = 0,
 }: GroupedListProps<Item>) {
 	const styles = useThemedStyles(themedStyles);
+	const keyboardHeight = useKeyboardHeight();
 	const [maxItemCount, setMaxItemCount] = useState(PAGE_ITEM_COUNT);
 	const entries = useMemo(
 		() => flattenSections(sections, getItemKey, maxItemCount),
@@ -65,12 +72,12 @@ export function GroupedList<Item>({
 			onEndReachedThreshold={3}
 			ListHeaderComponent={header}
 			ListFooterComponent={footer}
-			keyboardDismissMode="on-drag"
-			keyboardShouldPersistTaps="handled"
+			{...(keyboardHeight > 0 && OPEN_KEYBOARD_PROPS)}
 			style={styles.list}
 			contentContainerStyle={{
-				paddingHorizontal: SCREEN_MARGIN,
-				paddingBottom: spacing.xl + bottomInset,
+				paddingLeft: SCREEN_MARGIN,
+				paddingRight: SCREEN_MARGIN,
+				paddingBottom: spacing.xl + Math.max(bottomInset, keyboardHeight),
 			}}
 		/>
 	);

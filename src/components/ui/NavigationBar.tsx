@@ -7,7 +7,7 @@ import { SCREEN_MARGIN, sizes, spacing } from "@/theme/layout";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
-/** The top bar of a stacked screen. `action` is an IconButton. */
+/** The top bar of a stacked screen. `action` holds IconButtons. */
 export function NavigationBar({ label, action }: { label: string; action?: ReactNode }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
 		paddingVertical: spacing.sm,
 	},
 	label: { flex: 1, textAlign: "center" },
-	action: { width: sizes.iconButton },
+	action: { minWidth: sizes.iconButton, flexDirection: "row", gap: spacing.sm },
 });

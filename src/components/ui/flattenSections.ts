@@ -32,6 +32,7 @@ export function flattenSections<Item>(
 				isLast: index === items.length - 1,
 			});
 		});
+		if (remainingItemCount === 0) break;
 	}
 	return entries;
 }

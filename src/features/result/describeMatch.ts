@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-import type { Catalog } from "@/domain/catalog/types";
 import type { EvidenceMatch } from "@/domain/scan/types";
 import { formatSerial, isCompleteSerial } from "@/domain/serial/serial";
 import type { Result } from "./hooks/useResult";
@@ -7,11 +6,10 @@ import type { Result } from "./hooks/useResult";
 /** Returns the caution for a result that is less certain than an exact match, else null. */
 export function getMatchCaution(
 	t: TFunction,
-	catalog: Catalog,
-	{ target, serial, record }: Result,
+	{ target, serial, record, unmatchedUnit }: Result,
 ): string | null {
 	if (target.kind === "family") {
-		const isNotOnFile = isCompleteSerial(serial) && !catalog.unitsBySerial.has(serial);
+		const isNotOnFile = isCompleteSerial(serial) && !unmatchedUnit;
 		const cause = t(isNotOnFile ? "result.cautions.notOnFile" : "result.cautions.notIdentified");
 		return `${cause} ${t("result.cautions.familyOnly")}`;
 	}

@@ -25,7 +25,7 @@ export function formatShareText(t: TFunction, catalog: Catalog, result: Result):
 			target.kind === "removed" ? t("catalog.removedUnit") : null,
 			...listFacts(t, target).map(({ label, value }) => `${label}: ${value}`),
 		],
-		[getMatchCaution(t, catalog, result)],
+		[getMatchCaution(t, result)],
 		listToolLines(t, catalog, target),
 		listVehicleLines(t, catalog, target),
 		[t("result.shareFooter", { version: catalog.meta.version })],

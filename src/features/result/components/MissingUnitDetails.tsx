@@ -13,6 +13,14 @@ import { hasEcuPrefix, isCompleteSerial } from "@/domain/serial/serial";
 import { spacing } from "@/theme/layout";
 import type { Result } from "../hooks/useResult";
 
+const TITLE_KEYS = {
+	removed: "catalog.removedUnit",
+	unmatched: "result.noUnitMatched",
+	incompleteSerial: "result.noUnitMatched",
+	notOnFile: "result.noUnitOnFile",
+	notEcuSerial: "result.noUnitOnFile",
+} as const;
+
 /** Explains a result that has neither a unit nor a family, and what to do next. */
 export function MissingUnitDetails({ result }: { result: Result }) {
 	const { t } = useTranslation();
@@ -23,7 +31,7 @@ export function MissingUnitDetails({ result }: { result: Result }) {
 		<>
 			<View style={styles.explanation}>
 				<Text role="heading" variant="heading">
-					{t(cause === "removed" ? "catalog.removedUnit" : "result.noUnitOnFile")}
+					{t(TITLE_KEYS[cause])}
 				</Text>
 				<Text color="textSecondary">{t(`result.missingUnitCauses.${cause}`)}</Text>
 			</View>
@@ -57,8 +65,9 @@ export function MissingUnitDetails({ result }: { result: Result }) {
 	);
 }
 
-function getMissingUnitCause({ target, serial }: Result) {
+function getMissingUnitCause({ target, serial, unmatchedUnit }: Result) {
 	if (target.kind === "removed") return "removed";
+	if (unmatchedUnit) return "unmatched";
 	if (!isCompleteSerial(serial)) return "incompleteSerial";
 	return hasEcuPrefix(serial) ? "notOnFile" : "notEcuSerial";
 }

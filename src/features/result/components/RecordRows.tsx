@@ -6,24 +6,14 @@ import { StyleSheet, View } from "react-native";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
-import type { ScanRecord } from "@/domain/history/types";
-import { useCatalog } from "@/stores/CatalogContext";
-import { useHistoryStore } from "@/stores/StoresContext";
 import { spacing } from "@/theme/layout";
+import type { Result } from "../hooks/useResult";
 
-/** The note of a saved record, and the unit that has its unmatched serial. */
-export function RecordRows({ record }: { record: ScanRecord }) {
+/** Links to the result's `unmatchedUnit` and to its note, where it has them. */
+export function RecordRows({ result: { unmatchedUnit, savedRecord } }: { result: Result }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
-	const catalog = useCatalog();
-	const savedRecord = useHistoryStore((state) => state.records.find(({ id }) => id === record.id));
-	// A catalog update added the serial, or the user rejected its unit in Suggestions.
-	const unmatchedUnit =
-		record.matchedSerial === null && record.serialRead !== null
-			? catalog.unitsBySerial.get(record.serialRead)
-			: undefined;
-	if (savedRecord === undefined && unmatchedUnit === undefined) return null;
-
+	if (!unmatchedUnit && !savedRecord?.note) return null;
 	return (
 		<View style={styles.rows}>
 			<RowGroup>
@@ -39,10 +29,10 @@ export function RecordRows({ record }: { record: ScanRecord }) {
 						}
 					/>
 				)}
-				{savedRecord && (
+				{savedRecord && savedRecord.note !== "" && (
 					<Row
 						leading={<IconTile icon={NotebookPen} />}
-						title={savedRecord.note || t("result.addNote")}
+						title={savedRecord.note}
 						accessibilityHint={t("result.editNoteHint")}
 						onPress={() => navigation.navigate("Note", { recordId: savedRecord.id })}
 					/>

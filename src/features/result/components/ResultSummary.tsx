@@ -8,7 +8,6 @@ import { Notice } from "@/components/ui/Notice";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
-import { useCatalog } from "@/stores/CatalogContext";
 import { spacing } from "@/theme/layout";
 import { getMatchCaution } from "../describeMatch";
 import type { Result } from "../hooks/useResult";
@@ -21,9 +20,8 @@ type ResultSummaryProps = { result: Result; hasVehicles: boolean; onCorrectSeria
 /** Everything above the vehicle list. */
 export function ResultSummary({ result, hasVehicles, onCorrectSerial }: ResultSummaryProps) {
 	const { t } = useTranslation();
-	const catalog = useCatalog();
-	const { target, record } = result;
-	const matchCaution = getMatchCaution(t, catalog, result);
+	const { target } = result;
+	const matchCaution = getMatchCaution(t, result);
 	const unit = target.kind === "unit" ? target.unit : undefined;
 	const family = "family" in target ? target.family : undefined;
 
@@ -51,7 +49,7 @@ export function ResultSummary({ result, hasVehicles, onCorrectSerial }: ResultSu
 				)}
 			</FadeInView>
 			<FadeInView staggerIndex={2}>
-				{record && <RecordRows record={record} />}
+				<RecordRows result={result} />
 				{family && !hasVehicles && (
 					<>
 						<SectionLabel title={t("result.vehicles")} />

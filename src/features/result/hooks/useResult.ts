@@ -1,4 +1,6 @@
+import type { EcuUnit } from "@/domain/catalog/types";
 import { type RecordTarget, resolveRecord } from "@/domain/history/resolveRecord";
+import { getRecordSerial } from "@/domain/history/retention";
 import type { ScanRecord } from "@/domain/history/types";
 import type { Serial } from "@/domain/serial/serial";
 import { useCatalog } from "@/stores/CatalogContext";
@@ -14,8 +16,15 @@ export type Result = {
 	target: RecordTarget;
 	/** The matched serial, else the serial as read. null when none was read. */
 	serial: Serial | null;
-	/** null for a unit that was opened from the Library. */
-	record: ScanRecord | null;
+	/** Absent for a unit that was opened from the Library. */
+	record?: ScanRecord;
+	/** The history's copy of `record`, which holds the note. Absent when it was not saved. */
+	savedRecord?: ScanRecord;
+	/**
+	 * The unit that has `serial` although the record did not match it: the user rejected it in
+	 * Suggestions, or a catalog update added it.
+	 */
+	unmatchedUnit?: EcuUnit;
 };
 
 /** Resolves the route parameters against the current catalog and history. */
@@ -25,17 +34,17 @@ export function useResult(params: ResultParams): Result {
 	const historyRecords = useHistoryStore((state) => state.records);
 
 	if (params.source === "library") {
-		const target = resolveRecord(catalog, { matchedSerial: params.serial, familyId: null });
-		return { target, serial: params.serial, record: null };
+		const { serial } = params;
+		return { target: resolveRecord(catalog, { matchedSerial: serial, familyId: null }), serial };
 	}
-	const record =
-		params.source === "lookup"
-			? lookupRecord
-			: historyRecords.find(({ id }) => id === params.recordId);
+	const recordId = params.source === "lookup" ? lookupRecord?.id : params.recordId;
+	const savedRecord = historyRecords.find(({ id }) => id === recordId);
+	const record = params.source === "lookup" ? lookupRecord : savedRecord;
 	if (!record) throw new Error(`No scan record for params=${JSON.stringify(params)}`);
-	return {
-		target: resolveRecord(catalog, record),
-		serial: record.matchedSerial ?? record.serialRead,
-		record,
-	};
+
+	const target = resolveRecord(catalog, record);
+	const serial = getRecordSerial(record);
+	const unmatchedUnit =
+		serial !== null && target.kind !== "unit" ? catalog.unitsBySerial.get(serial) : undefined;
+	return { target, serial, record, savedRecord, unmatchedUnit };
 }

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Pressable } from "@/components/ui/Pressable";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import type { LensCapabilities } from "@/services/frameSource";
-import { radii, spacing } from "@/theme/layout";
+import { radii, sizes, spacing } from "@/theme/layout";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
 import type { CameraControls } from "../hooks/useCameraControls";
 import { ExposureSlider } from "./ExposureSlider";
@@ -78,7 +78,12 @@ export function CameraToolbar({ lenses, controls }: CameraToolbarProps) {
 }
 
 const themedStyles = createThemedStyles(({ colors }) => ({
-	toolbar: { gap: spacing.md },
+	// The height is the same without the slider, so that the guide box never moves.
+	toolbar: {
+		height: BUTTON_SIZE + spacing.md + sizes.minTouchTarget,
+		justifyContent: "flex-end",
+		gap: spacing.md,
+	},
 	buttons: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 	button: {
 		width: BUTTON_SIZE,

@@ -23,11 +23,12 @@ export function ExposureSlider({ exposureEv, onChange }: ExposureSliderProps) {
 			<Slider
 				aria-label={t("scan.exposure")}
 				aria-valuetext={valueText}
-				minimumValue={-MAX_EXPOSURE_EV}
-				maximumValue={MAX_EXPOSURE_EV}
+				// Slider treats a value of 0 as unset, so the range is shifted to start there.
+				minimumValue={0}
+				maximumValue={2 * MAX_EXPOSURE_EV}
 				step={EXPOSURE_STEP_EV}
-				value={exposureEv}
-				onValueChange={onChange}
+				value={exposureEv + MAX_EXPOSURE_EV}
+				onValueChange={(sliderValue) => onChange(sliderValue - MAX_EXPOSURE_EV)}
 				tapToSeek
 				minimumTrackTintColor={colors.cameraControlTrack}
 				maximumTrackTintColor={colors.cameraControlTrack}

@@ -56,7 +56,7 @@ function Hint({ hintName, onPress }: { hintName: HintName; onPress?: () => void 
 	const content = (
 		<View style={styles.hint}>
 			<Icon icon={HINT_ICONS[hintName]} size={18} />
-			<Text variant="control" style={styles.message}>
+			<Text variant="hint" style={styles.message}>
 				{message}
 			</Text>
 		</View>

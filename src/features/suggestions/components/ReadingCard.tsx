@@ -7,11 +7,12 @@ import type { SuggestionsOutcome } from "@/domain/scan/types";
 export function ReadingCard({ outcome: { reading, candidates } }: { outcome: SuggestionsOutcome }) {
 	const { t } = useTranslation();
 	if (reading.serial === null) return null;
-	// A scratch gives the same misreading in every frame. The best candidate then shows where it is.
+	// A scratch gives the same misreading in every frame. The best alternative shows where it is.
+	const bestAlternative = candidates.find((candidate) => candidate.serial !== reading.serial);
 	const markedIndexes =
 		reading.uncertainIndexes.length > 0
 			? reading.uncertainIndexes
-			: (candidates[0]?.differingIndexes ?? []);
+			: (bestAlternative?.differingIndexes ?? []);
 	return (
 		<Card variant="inset">
 			<Text variant="sectionLabel" color="textSecondary">

@@ -6,8 +6,8 @@ export const result: typeof en.result = {
 	serialNotRead: "Nicht gelesen",
 	correctSerial: "Nummer korrigieren",
 	correctSerialDescription:
-		"Ihre Eingabe ersetzt die Nummer dieses Scans. Für den Buchstaben S tippen Sie 5.",
-	copySerial: "Nummer kopieren",
+		"Ihre Eingabe ersetzt die Nummer dieses Scans. Für den Buchstaben S tippen Sie\u00A05.",
+	copySerial: "Nr. kopieren",
 	copied: "Kopiert",
 	copyFailed: "Kopieren fehlgeschlagen. Versuchen Sie es erneut.",
 	scanAgain: "Neuer Scan",
@@ -38,7 +38,10 @@ export const result: typeof en.result = {
 	editNoteHint: "Bearbeitet die Notiz dieses Scans",
 	unitWithSerial: "Ein Steuergerät mit dieser Nummer ist erfasst",
 	noUnitOnFile: "Kein Steuergerät erfasst",
+	noUnitMatched: "Kein Steuergerät zugeordnet",
 	missingUnitCauses: {
+		unmatched:
+			"Dieser Scan hat das Steuergerät mit dieser Nummer nicht bestätigt. Vergleichen Sie die Ziffern mit dem Etikett.",
 		notOnFile:
 			"Vergleichen Sie die Ziffern mit dem Etikett. Steht dort auch eine Familie wie EDC17C46, halten Sie sie mit in den Rahmen.",
 		notEcuSerial:

@@ -62,7 +62,7 @@ export const catalog = {
 	serialForm: {
 		typeSerial: "Type serial",
 		description:
-			"The Bosch number starts with 0\u00A0281, 0\u00A0261 or 0\u00A0280. For the letter S, type 5.",
+			"The Bosch number starts with 0\u00A0281, 0\u00A0261 or 0\u00A0280. For the letter S, type\u00A05.",
 		lookUp: "Look up",
 		empty: "Type the 10 digits of the serial.",
 		invalidLength: "A serial has 10 digits. You typed {{characterCount}}.",

@@ -4,7 +4,7 @@ export const result = {
 	serialNotRead: "Not read",
 	correctSerial: "Correct serial",
 	correctSerialDescription:
-		"The serial you type replaces the one in this scan. For the letter S, type 5.",
+		"The serial you type replaces the one in this scan. For the letter S, type\u00A05.",
 	copySerial: "Copy serial",
 	copied: "Copied",
 	copyFailed: "Could not copy the serial. Try again.",
@@ -35,7 +35,10 @@ export const result = {
 	editNoteHint: "Edits the note of this scan",
 	unitWithSerial: "A unit with this serial is on file",
 	noUnitOnFile: "No unit on file",
+	noUnitMatched: "No unit matched",
 	missingUnitCauses: {
+		unmatched:
+			"This scan did not confirm the unit that has this serial. Check the digits against the label.",
 		notOnFile:
 			"Check the digits against the label. If the label also shows a family name, such as EDC17C46, hold that in the box too.",
 		notEcuSerial:

@@ -27,7 +27,7 @@ export const scan = {
 	hints: {
 		lowLight: "Low light. Turn on the torch",
 		lowLightWithoutTorch: "Low light. Add more light",
-		noBoschLabel: "No Bosch ECU number yet. Move closer or wipe the label",
+		noBoschLabel: "No Bosch ECU serial in view. Move closer or wipe the label",
 		turnPhone: "Label sideways? Turn the phone",
 		multipleLabels: "Keep only one label in the box",
 		switchToAuto: "This code names no unit. Switch to Auto",

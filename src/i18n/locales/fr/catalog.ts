@@ -64,7 +64,7 @@ export const catalog: typeof en.catalog = {
 	serialForm: {
 		typeSerial: "Saisir la réf.",
 		description:
-			"La référence Bosch commence par 0\u00A0281, 0\u00A0261 ou 0\u00A0280. Pour la lettre S, tapez 5.",
+			"La référence Bosch commence par 0\u00A0281, 0\u00A0261 ou 0\u00A0280. Pour la lettre S, tapez\u00A05.",
 		lookUp: "Rechercher",
 		empty: "Saisissez les 10 chiffres de la référence.",
 		invalidLength: "Une référence compte 10 chiffres. Vous en avez saisi {{characterCount}}.",

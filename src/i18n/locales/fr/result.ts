@@ -6,7 +6,7 @@ export const result: typeof en.result = {
 	serialNotRead: "Non lue",
 	correctSerial: "Corriger la référence",
 	correctSerialDescription:
-		"Votre saisie remplace la référence de ce scan. Pour la lettre S, tapez 5.",
+		"Votre saisie remplace la référence de ce scan. Pour la lettre S, tapez\u00A05.",
 	copySerial: "Copier la réf.",
 	copied: "Copié",
 	copyFailed: "Copie impossible. Réessayez.",
@@ -38,7 +38,10 @@ export const result: typeof en.result = {
 	editNoteHint: "Modifie la note de ce scan",
 	unitWithSerial: "Un calculateur porte cette référence",
 	noUnitOnFile: "Aucun calculateur trouvé",
+	noUnitMatched: "Aucun calculateur identifié",
 	missingUnitCauses: {
+		unmatched:
+			"Ce scan n’a pas confirmé le calculateur qui porte cette référence. Vérifiez les chiffres sur l’étiquette.",
 		notOnFile:
 			"Vérifiez les chiffres sur l’étiquette. Si elle indique aussi une famille, comme EDC17C46, cadrez-la également.",
 		notEcuSerial:

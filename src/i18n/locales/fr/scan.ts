@@ -29,7 +29,7 @@ export const scan: typeof en.scan = {
 	hints: {
 		lowLight: "Trop sombre. Allumez la lampe",
 		lowLightWithoutTorch: "Trop sombre. Éclairez l’étiquette",
-		noBoschLabel: "Aucune référence d’ECU Bosch. Approchez ou essuyez l’étiquette",
+		noBoschLabel: "Aucune réf. d’ECU Bosch. Approchez ou essuyez",
 		turnPhone: "Étiquette de côté\u00A0? Tournez le téléphone",
 		multipleLabels: "Cadrez une seule étiquette",
 		switchToAuto: "Ce code ne désigne aucun calculateur. Passez en Auto",

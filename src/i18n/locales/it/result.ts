@@ -6,7 +6,7 @@ export const result: typeof en.result = {
 	serialNotRead: "Non letto",
 	correctSerial: "Correggi il codice",
 	correctSerialDescription:
-		"Il codice digitato sostituisce quello di questa scansione. Per la lettera S, digita 5.",
+		"Il codice digitato sostituisce quello di questa scansione. Per la lettera S, digita\u00A05.",
 	copySerial: "Copia codice",
 	copied: "Copiato",
 	copyFailed: "Copia non riuscita. Riprova.",
@@ -38,7 +38,10 @@ export const result: typeof en.result = {
 	editNoteHint: "Modifica la nota di questa scansione",
 	unitWithSerial: "Esiste una centralina con questo codice",
 	noUnitOnFile: "Nessuna centralina trovata",
+	noUnitMatched: "Nessuna centralina identificata",
 	missingUnitCauses: {
+		unmatched:
+			"Questa scansione non ha confermato la centralina con questo codice. Controlla le cifre sull’etichetta.",
 		notOnFile:
 			"Controlla le cifre sull’etichetta. Se riporta anche una famiglia, come EDC17C46, inquadra anche quella.",
 		notEcuSerial:
