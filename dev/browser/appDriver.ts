@@ -14,7 +14,11 @@ const PAGE_LOAD_TIMEOUT_MS = 90_000;
 const LOOPBACK_HOSTNAMES = ["localhost", "127.0.0.1", "[::1]"];
 
 type Role = Parameters<Page["getByRole"]>[0];
-type DriverOptions = Partial<LaunchOptions> & { deviceScaleFactor?: number };
+type DriverOptions = Partial<LaunchOptions> & {
+	deviceScaleFactor?: number;
+	/** The initial content of localStorage. */
+	storageEntries?: Map<string, string>;
+};
 
 export type AppDriver = Awaited<ReturnType<typeof createAppDriver>>;
 
@@ -22,14 +26,16 @@ export type AppDriver = Awaited<ReturnType<typeof createAppDriver>>;
 export async function createAppDriver(
 	browser: Browser,
 	serverUrl: string,
-	{ deviceScaleFactor, ...givenOptions }: DriverOptions = {},
+	{ deviceScaleFactor, storageEntries = new Map(), ...givenOptions }: DriverOptions = {},
 ) {
 	const options = { ...parseLaunchOptions({}), ...givenOptions };
 	const { width, height } = PHONES[options.size];
+	const localStorage = [...storageEntries].map(([name, value]) => ({ name, value }));
 	const context = await browser.newContext({
 		baseURL: serverUrl,
 		viewport: { width, height },
 		deviceScaleFactor,
+		storageState: { cookies: [], origins: [{ origin: new URL(serverUrl).origin, localStorage }] },
 	});
 	context.setDefaultTimeout(ACTION_TIMEOUT_MS);
 	context.setDefaultNavigationTimeout(PAGE_LOAD_TIMEOUT_MS);
@@ -42,6 +48,8 @@ export async function createAppDriver(
 	const getControl = (role: Role, nameKey: ParseKeys) =>
 		getTopmost(page.getByRole(role, { name: t(nameKey) }));
 	const getText = (textKey: ParseKeys) => getTopmost(page.getByText(t(textKey), { exact: true }));
+	/** Finds a row by catalog data in its name, such as a family or a make. */
+	const getRow = (name: string | RegExp) => page.getByRole("button", { name }).first();
 
 	return {
 		page,
@@ -57,8 +65,11 @@ export async function createAppDriver(
 		pressButton: (nameKey: ParseKeys) => getControl("button", nameKey).click(),
 		openTab: (name: "scan" | "library" | "history" | "settings") =>
 			getControl("tab", `common.tabs.${name}`).click(),
-		/** Finds a row by catalog data in its name, such as a serial or a make. */
-		getRow: (name: string | RegExp) => page.getByRole("button", { name }).first(),
+		selectOption: (nameKey: ParseKeys) => getControl("radio", nameKey).click(),
+		enterSearch: (queryText: string) => getTopmost(page.getByRole("searchbox")).fill(queryText),
+		getRow,
+		/** A serial's accessible name spells out its characters. */
+		getSerialRow: (serial: string) => getRow([...serial].join(" ")),
 		close: () => context.close(),
 	};
 }

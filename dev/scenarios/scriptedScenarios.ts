@@ -32,7 +32,8 @@ export const NO_LABEL: LabelScenario = {
 	title: "No label",
 	description: "Nothing is in the guide box. The app waits for a label.",
 	labels: [],
-	frames: [createFrame()],
+	// Empty OCR results would raise the hint of the "upside-down" scenario.
+	frames: [createFrame({ texts: null })],
 };
 
 const resultScenarios: LabelScenario[] = [
@@ -49,10 +50,16 @@ const resultScenarios: LabelScenario[] = [
 		...scriptLabel(PLAIN_LINES),
 	},
 	{
-		id: "caution",
-		title: "Family caution",
+		id: "caution-protection",
+		title: "Protection caution",
 		description: "The unit's family has a caution about tuning protection.",
 		...scriptLabel(GOLF_LINES),
+	},
+	{
+		id: "caution-locked",
+		title: "Lock caution",
+		description: "The unit's family has a caution about locked units.",
+		...scriptLabel(["BOSCH  05E 907 309 A", "0 261 S19 119", "BENZIN MG1CS011"]),
 	},
 	{
 		id: "qr",
@@ -138,6 +145,12 @@ const suggestionScenarios: LabelScenario[] = [
 		description: "The serial is destroyed. The OEM number still identifies the unit.",
 		...scriptLabel(["BOSCH  03G 906 016 A", "", "DIESEL EDC16U1"], { condition: "worn" }),
 	},
+	{
+		id: "typed-oem-number",
+		title: "Typed OEM number",
+		description: "Nothing is legible. Tap the keyboard button and type the label's ten digits.",
+		...scriptLabel(["96 539 589 80"], { condition: "glare", frameTexts: [[]] }),
+	},
 ];
 
 const hintScenarios: LabelScenario[] = [
@@ -174,9 +187,11 @@ const hintScenarios: LabelScenario[] = [
 	{
 		id: "two-labels",
 		title: "Two labels",
-		description: "Two serials are in the guide box. A hint asks for one.",
+		description: "Two serials are in the guide box. Recognition then stalls, which holds the hint.",
 		labels: [TOURAN_LINES, GOLF_LINES].flatMap((lines) => scriptLabel(lines).labels),
-		frames: [createFrame({ texts: [...TOURAN_LINES, ...GOLF_LINES] })],
+		frames: Array(10)
+			.fill(createFrame({ texts: [...TOURAN_LINES, ...GOLF_LINES] }))
+			.concat(STALLED_FRAMES),
 	},
 	{
 		id: "unknown-code",
