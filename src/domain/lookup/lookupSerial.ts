@@ -1,30 +1,79 @@
-import type { Catalog } from "@/domain/catalog/types";
-import type { FamilyOutcome, NotFoundOutcome, Reading, ScanOutcome } from "@/domain/scan/types";
-import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
-import { findNearMissUnits } from "./nearMiss";
+import type { Catalog, EcuUnit } from "@/domain/catalog/types";
+import type {
+	Reading,
+	ScanOutcome,
+	SerialReading,
+	SuggestionReason,
+	SuggestionsOutcome,
+} from "@/domain/scan/types";
+import { type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { findConflict, type LabelEvidence, matchEvidence } from "./labelEvidence";
+import { findCompletionUnits, findNearMissUnits, findUnits } from "./nearMiss";
+import { rankCandidates } from "./rankCandidates";
 
-const MAX_CANDIDATE_COUNT = 5;
+/** The end of the lookup order: Family only, else Not found. */
+export function lookupFamily(
+	reading: Reading,
+	{ familyId }: LabelEvidence,
+): SuggestionsOutcome["fallback"] {
+	return familyId === null ? { kind: "notFound", reading } : { kind: "family", reading, familyId };
+}
 
-/** The lookup order: Exact, Suggestions, Family only, Not found. */
-export function lookupSerial(catalog: Catalog, serial: Serial, reading: Reading): ScanOutcome {
-	const familyId = reading.rawText.split(/\s+/).find((word) => catalog.familiesById.has(word));
-	const unit = catalog.unitsBySerial.get(serial);
-	if (unit) {
-		const isFamilyMatch = unit.familyId === familyId;
-		return { kind: "exact", reading, serial, isOemMatch: false, isFamilyMatch };
-	}
-	const fallback: FamilyOutcome | NotFoundOutcome = familyId
-		? { kind: "family", reading, familyId }
-		: { kind: "notFound", reading };
-	const candidates = findNearMissUnits(catalog, serial)
-		.filter((neighbor) => !familyId || neighbor.familyId === familyId)
-		.map((neighbor) => ({
-			serial: neighbor.serial,
-			differingIndexes: findDifferingIndexes(serial, neighbor.serial),
-			isOemMatch: false,
-			isFamilyMatch: neighbor.familyId === familyId,
-		}))
-		.slice(0, MAX_CANDIDATE_COUNT);
+/** Suggests `units` and the units of the label's OEM number, or continues the lookup order. */
+function suggestUnits(
+	units: readonly EcuUnit[],
+	reason: SuggestionReason,
+	reading: Reading,
+	evidence: LabelEvidence,
+): ScanOutcome {
+	const candidates = rankCandidates([...units, ...evidence.oemUnits], reading, evidence);
+	const fallback = lookupFamily(reading, evidence);
 	if (candidates.length === 0) return fallback;
-	return { kind: "suggestions", reading, reason: "notOnFile", candidates, fallback };
+	return { kind: "suggestions", reading, reason, candidates, fallback };
+}
+
+/** Returns the units that a complete or partial `reading` may stand for, its own unit included. */
+function findSimilarUnits(
+	catalog: Catalog,
+	{ serial, uncertainIndexes }: SerialReading,
+): EcuUnit[] {
+	if (serial.includes(UNREAD_CHARACTER)) return findCompletionUnits(catalog, serial);
+	return [...findUnits(catalog, [serial]), ...findNearMissUnits(catalog, serial, uncertainIndexes)];
+}
+
+/** The lookup order for a settled reading: Exact, Suggestions, Family only, Not found. */
+export function lookupSerial(
+	catalog: Catalog,
+	reading: SerialReading,
+	evidence: LabelEvidence,
+): ScanOutcome {
+	const unit = catalog.unitsBySerial.get(reading.serial);
+	if (!unit)
+		return suggestUnits(findSimilarUnits(catalog, reading), "notOnFile", reading, evidence);
+
+	// Only OCR misreads: the label's text never overrules a decoded or typed serial.
+	const conflict = reading.source === "text" ? findConflict(unit, evidence) : null;
+	if (conflict)
+		return suggestUnits(findSimilarUnits(catalog, reading), conflict, reading, evidence);
+	return { kind: "exact", reading, serial: unit.serial, ...matchEvidence(unit, evidence) };
+}
+
+/**
+ * The lookup order for a split, partial or missing reading. It never returns Exact.
+ * `votedSerials` are the serials that single frames read.
+ */
+export function lookupUnsettledReading(
+	catalog: Catalog,
+	reading: Reading,
+	votedSerials: readonly Serial[],
+	evidence: LabelEvidence,
+): ScanOutcome {
+	const { serial } = reading;
+	if (serial === null) return suggestUnits([], "oemOnly", reading, evidence);
+	const reason = serial.includes(UNREAD_CHARACTER) ? "partialReading" : "splitVote";
+	const units = [
+		...findSimilarUnits(catalog, { ...reading, serial }),
+		...findUnits(catalog, votedSerials),
+	];
+	return suggestUnits(units, reason, reading, evidence);
 }

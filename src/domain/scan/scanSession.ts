@@ -1,76 +1,124 @@
 import type { Catalog } from "@/domain/catalog/types";
-import { lookupSerial } from "@/domain/lookup/lookupSerial";
-import { hasEcuPrefix, type Serial } from "@/domain/serial/serial";
-import type { LiveReading, ScanFrame, ScanMode, ScanOutcome, ScanSource } from "./types";
+import { collectEvidence, isBoschEcu } from "./collectEvidence";
+import { decideOutcome } from "./decideOutcome";
+import { isRepeatedOutcome } from "./dismissal";
+import {
+	INITIAL_LIGHT_STATE,
+	INITIAL_SEARCH_STATE,
+	type LightState,
+	type SearchState,
+	selectHint,
+	trackLight,
+	trackSearch,
+} from "./hints";
+import {
+	createTrackedLabel,
+	LABEL_GONE_RECOGNITION_COUNT,
+	type TrackedLabel,
+	trackLabel,
+} from "./labelTracking";
+import { type Observation, observeFrame } from "./observation";
+import type { LiveReading, ScanFrame, ScanMode, ScanOutcome } from "./types";
+import { fuseVotes, summarizeTally } from "./voteFusion";
 
-const VOTE_WINDOW_SIZE = 20;
-const STABLE_WIN_COUNT = 5;
-const STABLE_WIN_SHARE = 0.6;
+export type ScanSession = {
+	/** The screen to open. Once it is set, later frames change nothing. */
+	outcome: ScanOutcome | null;
+	/** The outcome of a label that the user has dismissed and that is still in the box. */
+	repeatedOutcome: ScanOutcome | null;
+	liveReading: LiveReading;
+
+	catalog: Catalog;
+	mode: ScanMode;
+	/** The outcome that the user closed last. null once its label has left the box. */
+	dismissedOutcome: ScanOutcome | null;
+	label: TrackedLabel;
+	light: LightState;
+	search: SearchState;
+};
 
 type ScanOptions = { catalog: Catalog; mode: ScanMode; dismissedOutcome?: ScanOutcome | null };
 
-export type ScanSession = ScanOptions & {
-	votes: Serial[];
-	outcome: ScanOutcome | null;
-	repeatedOutcome: ScanOutcome | null;
-	liveReading: LiveReading;
-};
+const NO_READING = { serial: null, uncertainIndexes: [], confidence: 0 };
 
-export function createScanSession(options: ScanOptions): ScanSession {
-	const liveReading = {
-		serial: null,
-		uncertainIndexes: [],
-		confidence: 0,
-		familyId: null,
-		hint: null,
+export function createScanSession({
+	catalog,
+	mode,
+	dismissedOutcome = null,
+}: ScanOptions): ScanSession {
+	return {
+		outcome: null,
+		repeatedOutcome: null,
+		liveReading: { ...NO_READING, familyId: null, hint: null },
+		catalog,
+		mode,
+		dismissedOutcome,
+		label: createTrackedLabel(),
+		light: INITIAL_LIGHT_STATE,
+		search: INITIAL_SEARCH_STATE,
 	};
-	return { ...options, votes: [], outcome: null, repeatedOutcome: null, liveReading };
 }
 
-function findSerial(text: string): Serial | undefined {
-	return text
-		.replace(/[ .-]/g, "")
-		.match(/02[68][01][\dS]\d{5}/g)
-		?.find(hasEcuPrefix);
-}
-
-function openOutcome(
-	session: ScanSession,
-	serial: Serial,
-	source: ScanSource,
-	rawText: string,
-): ScanSession {
-	const outcome = lookupSerial(session.catalog, serial, {
-		serial,
-		uncertainIndexes: [],
-		confidence: 1,
-		source,
-		rawText,
-	});
-	if (session.dismissedOutcome?.reading.serial === serial)
-		return { ...session, repeatedOutcome: outcome };
-	return { ...session, outcome };
-}
-
+/** Returns the session after `frame`. A frame that changes nothing returns the same object. */
 export function reduceFrame(session: ScanSession, frame: ScanFrame): ScanSession {
 	if (session.outcome) return session;
-	for (const code of session.mode === "text" ? [] : (frame.codes ?? [])) {
-		const serial = findSerial(code.value);
-		if (serial)
-			return openOutcome(session, serial, code.format === "qr-code" ? "qr" : "barcode", code.value);
+	let next = session;
+	const observation = observeFrame(session.catalog, session.mode, frame);
+	if (observation) {
+		next = updateLabel(next, observation);
+		next = updateLiveReading(next, observation);
+		next = updateOutcome(next);
 	}
-	const rawText = session.mode === "code" ? "" : (frame.texts ?? []).join("\n");
-	const serial = findSerial(rawText);
-	const hint = frame.lowLight ? "lowLight" : null;
-	if (!serial) return { ...session, liveReading: { ...session.liveReading, hint } };
-	const votes = [...session.votes, serial].slice(-VOTE_WINDOW_SIZE);
-	const winCount = votes.filter((vote) => vote === serial).length;
-	const confidence = winCount / votes.length;
-	const next: ScanSession = {
+	return updateHint(next, frame);
+}
+
+function updateLabel(session: ScanSession, observation: Observation): ScanSession {
+	const label = trackLabel(session.label, observation);
+	const isBoxEmpty = label.missCount >= LABEL_GONE_RECOGNITION_COUNT;
+	const isSameLabel = label.observations.some((each) => session.label.observations.includes(each));
+	return {
 		...session,
-		votes,
-		liveReading: { ...session.liveReading, serial, confidence, hint },
+		label,
+		dismissedOutcome: isBoxEmpty ? null : session.dismissedOutcome,
+		repeatedOutcome: isSameLabel ? session.repeatedOutcome : null,
 	};
-	const isStable = winCount >= STABLE_WIN_COUNT && confidence >= STABLE_WIN_SHARE;
-	return isStable ? openOutcome(next, serial, "text", rawText) : next;
+}
+
+function updateLiveReading(session: ScanSession, observation: Observation): ScanSession {
+	const observations = isBoschEcu(session.label.observations) ? session.label.observations : [];
+	const tally = fuseVotes(observations);
+	const codeReading = observations.findLast((each) => each.codeReading)?.codeReading;
+	const { serial, uncertainIndexes, confidence } =
+		codeReading ?? (tally ? summarizeTally(tally) : NO_READING);
+	const { familyId, oemUnits } = collectEvidence(session.catalog, observations);
+	const hasProgress = serial !== null || familyId !== null || oemUnits.length > 0;
+	return {
+		...session,
+		liveReading: { ...session.liveReading, serial, uncertainIndexes, confidence, familyId },
+		search: hasProgress ? INITIAL_SEARCH_STATE : trackSearch(session.search, observation),
+	};
+}
+
+function updateOutcome(session: ScanSession): ScanSession {
+	const { catalog, mode, label, dismissedOutcome } = session;
+	const outcome = decideOutcome(catalog, mode, label);
+	if (!outcome) return session;
+	if (dismissedOutcome && isRepeatedOutcome(catalog, outcome, dismissedOutcome)) {
+		// Without the same serial it may be a similar label, which must not open the dismissed unit.
+		const hasSameSerial = outcome.reading.serial === dismissedOutcome.reading.serial;
+		return { ...session, repeatedOutcome: hasSameSerial ? dismissedOutcome : outcome };
+	}
+	return { ...session, outcome, repeatedOutcome: null };
+}
+
+function updateHint(session: ScanSession, frame: ScanFrame): ScanSession {
+	const light = trackLight(session.light, frame.lowLight);
+	const hasMultipleLabels = session.label.observations.some(
+		(each) => each.competingSerials.length > 0,
+	);
+	const hint = selectHint(session.mode, light, session.search, hasMultipleLabels);
+	if (hint !== session.liveReading.hint) {
+		return { ...session, light, liveReading: { ...session.liveReading, hint } };
+	}
+	return light === session.light ? session : { ...session, light };
 }

@@ -31,6 +31,8 @@ export type Reading = {
 	rawText: string;
 };
 
+export type SerialReading = Reading & { serial: Serial };
+
 /** Which of the label's other facts agree with a unit. */
 export type EvidenceMatch = { isOemMatch: boolean; isFamilyMatch: boolean };
 

@@ -1,0 +1,54 @@
+import type { Catalog } from "@/domain/catalog/types";
+import { findUnits } from "@/domain/lookup/nearMiss";
+import { UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { areSimilarSerials } from "./compareLabels";
+import { getOfferedFamilyId, listOfferedSerials } from "./outcomes";
+import type { ScanOutcome } from "./types";
+
+/** A higher rank tells the user more. */
+function rankOutcome({ kind, reading: { serial } }: ScanOutcome): number {
+	if (kind === "exact") return 3;
+	if (serial !== null && !serial.includes(UNREAD_CHARACTER)) return 2;
+	return kind === "suggestions" ? 1 : 0;
+}
+
+function listFamilyIds(catalog: Catalog, outcome: ScanOutcome): string[] {
+	const familyId = getOfferedFamilyId(catalog, outcome);
+	if (familyId !== null) return [familyId];
+	return findUnits(catalog, listOfferedSerials(outcome)).map((unit) => unit.familyId);
+}
+
+function haveCommonValue(left: readonly string[], right: readonly string[]): boolean {
+	return left.some((value) => right.includes(value));
+}
+
+function hasCertainReading(outcome: ScanOutcome): boolean {
+	const isUnsettled = outcome.kind === "suggestions" && outcome.reason === "splitVote";
+	return outcome.reading.confidence === 1 && !isUnsettled;
+}
+
+function isSameLabel(catalog: Catalog, left: ScanOutcome, right: ScanOutcome): boolean {
+	if (left.reading.serial !== null && right.reading.serial !== null) {
+		// Two certain readings that differ are two labels, however similar they are.
+		return hasCertainReading(left) && hasCertainReading(right)
+			? left.reading.serial === right.reading.serial
+			: areSimilarSerials(left.reading.serial, right.reading.serial);
+	}
+	const leftSerials = listOfferedSerials(left);
+	const rightSerials = listOfferedSerials(right);
+	return leftSerials.length > 0 && rightSerials.length > 0
+		? haveCommonValue(leftSerials, rightSerials)
+		: haveCommonValue(listFamilyIds(catalog, left), listFamilyIds(catalog, right));
+}
+
+/** Returns true when `outcome` is for the label of `dismissedOutcome` and tells nothing more. */
+export function isRepeatedOutcome(
+	catalog: Catalog,
+	outcome: ScanOutcome,
+	dismissedOutcome: ScanOutcome,
+): boolean {
+	if (rankOutcome(outcome) > rankOutcome(dismissedOutcome)) return false;
+	if (outcome.kind === "exact")
+		return listOfferedSerials(dismissedOutcome).includes(outcome.serial);
+	return isSameLabel(catalog, outcome, dismissedOutcome);
+}

@@ -1,0 +1,64 @@
+import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
+import { listVotes, type Observation } from "./observation";
+import { findRivalSerials } from "./readingChecks";
+import type { Reading, SerialReading } from "./types";
+import { summarizeTally, type Tally } from "./voteFusion";
+
+/** Returns the text of the OCR result that shows `serial` and the most other facts. */
+function selectRawText(observations: readonly Observation[], serial: Serial | null): string {
+	const scores = observations.map(
+		({ vote, familyIds, textOemNumbers, rawText }) =>
+			(vote?.serial === serial ? 3 : 0) +
+			Number(familyIds.length > 0) +
+			Number(textOemNumbers.length > 0) +
+			Number(rawText !== ""),
+	);
+	return observations[scores.lastIndexOf(Math.max(...scores))]?.rawText ?? "";
+}
+
+export function createTextReading(
+	tally: Tally,
+	observations: readonly Observation[],
+): SerialReading {
+	return {
+		...summarizeTally(tally),
+		source: "text",
+		rawText: selectRawText(observations, tally.serial),
+	};
+}
+
+/** Also marks as uncertain the positions at which a rival serial differs. */
+export function createUnsettledReading(
+	tally: Tally,
+	observations: readonly Observation[],
+): SerialReading {
+	const reading = createTextReading(tally, observations);
+	const rivalIndexes = findRivalSerials(tally.serial, listVotes(observations)).flatMap((rival) =>
+		findDifferingIndexes(rival, tally.serial),
+	);
+	const uncertainIndexes = [...new Set([...reading.uncertainIndexes, ...rivalIndexes])];
+	return { ...reading, uncertainIndexes: uncertainIndexes.sort((left, right) => left - right) };
+}
+
+/** Without any text, the reading is that of the code that holds an OEM number. */
+export function createReadingWithoutSerial(observations: readonly Observation[]): Reading {
+	const rawText = selectRawText(observations, null);
+	const codeText = observations.findLast((each) => each.codeOemNumbers.length > 0)?.codeText;
+	const origin = rawText === "" && codeText ? codeText : { source: "text" as const, rawText };
+	return { serial: null, uncertainIndexes: [], confidence: 0, ...origin };
+}
+
+/** Reads the first of the serials in one frame, uncertain wherever the others differ. */
+export function createCompetingReading({
+	competingSerials,
+	codeReading,
+	rawText,
+}: Observation): SerialReading {
+	const votes = competingSerials.map((serial) => ({
+		serial,
+		isRepaired: false,
+		possibleZeroIndexes: [],
+	}));
+	const summary = summarizeTally({ serial: competingSerials[0] ?? "", votes, fragmentCount: 0 });
+	return { ...(codeReading ?? { source: "text", rawText }), ...summary };
+}

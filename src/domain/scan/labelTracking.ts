@@ -1,0 +1,107 @@
+import { compareLabels } from "./compareLabels";
+import { hasEcuFact, listRecognitions, listVotes, type Observation } from "./observation";
+import { isCompleteVote } from "./serialVote";
+import { MIN_WIN_COUNT } from "./voteFusion";
+
+/** Recognitions of one label after which the best available result opens. */
+export const TIMEOUT_RECOGNITION_COUNT = 25;
+/** Consecutive recognitions without a sign of the label after which it has left the box. */
+export const LABEL_GONE_RECOGNITION_COUNT = 8;
+/** Recognitions of a different ECU label, with none of this one between, that replace it. */
+const LABEL_CHANGE_RECOGNITION_COUNT = 2;
+/** Recognitions with a single serial after which a second label has left the box. */
+const SECOND_LABEL_GONE_RECOGNITION_COUNT = 5;
+/** A label that became legible within this many recognitions is still coming into focus. */
+const FOCUS_RECOGNITION_COUNT = 3;
+/** Bounds the code scans that arrive between recognitions. */
+const MAX_OBSERVATION_COUNT = 4 * TIMEOUT_RECOGNITION_COUNT;
+
+/** The label in the guide box. */
+export type TrackedLabel = {
+	/** Oldest first. Empty when there is no label. */
+	observations: readonly Observation[];
+	/** The observations since one seemed to show a different label. The next ones decide. */
+	pendingObservations: readonly Observation[];
+	/** How many of `pendingObservations` show a different ECU label. */
+	differentCount: number;
+	/** Consecutive recognitions without a sign of the label. */
+	missCount: number;
+	/** True once a code scan has run on this label. */
+	hasCodeScan: boolean;
+};
+
+export function createTrackedLabel(observations: readonly Observation[] = []): TrackedLabel {
+	const hasCodeScan = observations.some((observation) => observation.hasCodeScan);
+	return { observations, pendingObservations: [], differentCount: 0, missCount: 0, hasCodeScan };
+}
+
+/** The facts of a frame with two labels belong to neither, so they go when one label leaves. */
+function dropSecondLabel(observations: readonly Observation[]): readonly Observation[] {
+	const lastIndex = observations.findLastIndex((each) => each.competingSerials.length > 0);
+	const later = observations.slice(lastIndex + 1);
+	return listRecognitions(later).length >= SECOND_LABEL_GONE_RECOGNITION_COUNT
+		? later
+		: observations;
+}
+
+function dropOldObservations(observations: readonly Observation[]): readonly Observation[] {
+	const oldest = listRecognitions(observations).at(-TIMEOUT_RECOGNITION_COUNT);
+	return observations
+		.slice(oldest ? observations.indexOf(oldest) : 0)
+		.slice(-MAX_OBSERVATION_COUNT);
+}
+
+/** Adds `observation` and those pending to the label. */
+function acceptObservation(label: TrackedLabel, observation: Observation): TrackedLabel {
+	const all = [...label.observations, ...label.pendingObservations, observation];
+	const extendedLabel = createTrackedLabel(dropOldObservations(dropSecondLabel(all)));
+	return { ...extendedLabel, hasCodeScan: label.hasCodeScan || extendedLabel.hasCodeScan };
+}
+
+/** Holds `observation` back, since one blurred frame can look like a different label. */
+function deferObservation(
+	label: TrackedLabel,
+	observation: Observation,
+	isDifferent: boolean,
+): TrackedLabel {
+	const pendingObservations = dropOldObservations([...label.pendingObservations, observation]);
+	const differentCount = label.differentCount + Number(isDifferent && hasEcuFact(observation));
+	const isReplaced =
+		differentCount >= LABEL_CHANGE_RECOGNITION_COUNT ||
+		listRecognitions(pendingObservations).length >= LABEL_GONE_RECOGNITION_COUNT;
+	return isReplaced
+		? createTrackedLabel(pendingObservations)
+		: { ...label, pendingObservations, differentCount };
+}
+
+/** Adds `observation`, and forgets the observations of any label that has left the box. */
+export function trackLabel(label: TrackedLabel, observation: Observation): TrackedLabel {
+	const identifying = label.observations.filter((each) => hasEcuFact(each) || each.isOtherPart);
+	const comparison = compareLabels(observation, identifying);
+	const showsLabel = comparison === "same" || hasEcuFact(observation) || observation.hasBoschName;
+	const missCount = showsLabel ? 0 : label.missCount + Number(observation.isRecognition);
+	if (!showsLabel) {
+		const isGone = label.observations.length === 0 || missCount >= LABEL_GONE_RECOGNITION_COUNT;
+		if (isGone) return { ...createTrackedLabel(), missCount };
+		if (!observation.isRecognition) return { ...label, hasCodeScan: true };
+	}
+
+	const isDifferent = comparison === "different";
+	const isInDoubt = comparison === "unknown" ? label.pendingObservations.length > 0 : isDifferent;
+	const nextLabel = isInDoubt
+		? deferObservation(label, observation, isDifferent)
+		: acceptObservation(label, observation);
+	return { ...nextLabel, missCount };
+}
+
+/** Returns true when the label has had its time, unless it is only now becoming legible. */
+export function hasTimedOut(observations: readonly Observation[]): boolean {
+	const recognitions = listRecognitions(observations);
+	if (recognitions.length < TIMEOUT_RECOGNITION_COUNT) return false;
+	const recent = recognitions.slice(-FOCUS_RECOGNITION_COUNT);
+	const hasEarlierFact = observations.some((each) => hasEcuFact(each) && !recent.includes(each));
+	const isGainingVotes =
+		listVotes(recent).some(isCompleteVote) &&
+		listVotes(recognitions).filter(isCompleteVote).length < MIN_WIN_COUNT;
+	return hasEarlierFact && !isGainingVotes;
+}

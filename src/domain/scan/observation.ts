@@ -1,0 +1,103 @@
+import type { Catalog } from "@/domain/catalog/types";
+import { findFamilyIds } from "@/domain/lookup/familyNames";
+import { findOemNumbers } from "@/domain/lookup/oemNumbers";
+import type { Serial } from "@/domain/serial/serial";
+import { type CodeText, getCodeText, readCodeSerials } from "./codeReading";
+import { createDigitLine, type DigitLine } from "./digitLine";
+import { extractSerials, hasOtherPartNumber } from "./extractSerials";
+import { excerptRawText } from "./rawText";
+import { isCleanVote, isCompleteVote, type SerialVote } from "./serialVote";
+import type { ScanFrame, ScanMode, SerialReading } from "./types";
+
+/** The facts in one frame. Its size is bounded, whatever the size of the frame. */
+export type Observation = {
+	/** True for an OCR result, and for a code scan in Code only mode. Timeouts count these. */
+	isRecognition: boolean;
+	hasCodeScan: boolean;
+	/** The first decoded code, or null. */
+	codeText: CodeText | null;
+	/** The best serial in the text. An OCR result votes once. */
+	vote: SerialVote | null;
+	codeReading: SerialReading | null;
+	/** The serials of the text or of the codes when there are several, else empty. */
+	competingSerials: Serial[];
+	/** Only numbers that are on file. */
+	textOemNumbers: string[];
+	codeOemNumbers: string[];
+	familyIds: string[];
+	hasBoschName: boolean;
+	/** True when the text has the number or the name of a part that is no ECU. */
+	isOtherPart: boolean;
+	rawText: string;
+	/** The `digits` of the text lines, joined by "\n". */
+	digits: string;
+};
+
+const MAX_MATCH_COUNT = 5;
+/** Allows one lost letter at either end. */
+const BOSCH_NAME_PATTERN = /[B8][O0][S5]C|[O0][S5]CH\b/i;
+const OTHER_PART_NAME_PATTERN = /\b(ABS|ESP|AIRBAG)(?![A-Z])/;
+
+function findCompetingSerials(readings: readonly { serial: Serial }[]): Serial[] {
+	const serials = [...new Set(readings.map((reading) => reading.serial))];
+	return serials.length > 1 ? serials.slice(0, MAX_MATCH_COUNT) : [];
+}
+
+/** Keeps the serial's line when the text is too long to keep whole. */
+function excerptLabelText(texts: string[], lines: DigitLine[], vote: SerialVote | null): string {
+	const lineIndex = vote
+		? lines.findIndex((line) => line.digits.includes(vote.serial.slice(-5)))
+		: 0;
+	return excerptRawText(texts.join("\n"), texts.slice(0, Math.max(0, lineIndex)).join("\n").length);
+}
+
+/** Returns null when `frame` has no new result that `mode` uses. */
+export function observeFrame(
+	catalog: Catalog,
+	mode: ScanMode,
+	frame: ScanFrame,
+): Observation | null {
+	const texts = mode === "code" ? null : frame.texts;
+	const codes = mode === "text" ? null : frame.codes;
+	if (texts === null && codes === null) return null;
+
+	const textLines = texts ?? [];
+	const digitLines = textLines.map(createDigitLine);
+	const votes = extractSerials(digitLines);
+	const vote = votes.find(isCleanVote) ?? votes.find(isCompleteVote) ?? votes[0] ?? null;
+	const rawText = excerptLabelText(textLines, digitLines, vote);
+	const payloads = (codes ?? []).map((code) => code.value);
+	const codeReadings = readCodeSerials(codes ?? []);
+	return {
+		isRecognition: texts !== null || mode === "code",
+		hasCodeScan: codes !== null,
+		codeText: codes?.[0] ? getCodeText(codes[0]) : null,
+		vote,
+		codeReading: codeReadings[0] ?? null,
+		competingSerials: findCompetingSerials(
+			codeReadings.length > 0 ? codeReadings : votes.filter(isCompleteVote),
+		),
+		textOemNumbers: findOemNumbers(catalog, textLines).slice(0, MAX_MATCH_COUNT),
+		codeOemNumbers: findOemNumbers(catalog, payloads).slice(0, MAX_MATCH_COUNT),
+		familyIds: findFamilyIds(catalog, textLines).slice(0, MAX_MATCH_COUNT),
+		hasBoschName: BOSCH_NAME_PATTERN.test(rawText),
+		isOtherPart: hasOtherPartNumber(digitLines) || OTHER_PART_NAME_PATTERN.test(rawText),
+		rawText,
+		digits: excerptRawText(digitLines.map((line) => line.digits).join("\n")),
+	};
+}
+
+/** Returns true when `observation` has a serial, a family or an OEM number. */
+export function hasEcuFact(observation: Observation): boolean {
+	const { vote, codeReading, familyIds, textOemNumbers, codeOemNumbers } = observation;
+	const matchCount = familyIds.length + textOemNumbers.length + codeOemNumbers.length;
+	return vote !== null || codeReading !== null || matchCount > 0;
+}
+
+export function listRecognitions(observations: readonly Observation[]): Observation[] {
+	return observations.filter((observation) => observation.isRecognition);
+}
+
+export function listVotes(observations: readonly Observation[]): SerialVote[] {
+	return observations.map((observation) => observation.vote).filter((vote) => vote !== null);
+}
