@@ -20,6 +20,14 @@ type TextVariantDefinition = {
 
 const { regular, medium, semibold, mono, monoMedium } = fontFamilies;
 
+const uppercaseLabel = {
+	fontFamily: mono,
+	fontSize: 11,
+	lineHeight: 16,
+	letterSpacing: 0.88,
+	textTransform: "uppercase",
+} as const;
+
 export const textVariants = {
 	screenTitle: {
 		fontFamily: semibold,
@@ -44,20 +52,15 @@ export const textVariants = {
 	secondary: { fontFamily: regular, fontSize: 13, lineHeight: 18, maxScale: 2 },
 	badge: { fontFamily: medium, fontSize: 13, lineHeight: 18, maxScale: 1.6 },
 	caption: { fontFamily: regular, fontSize: 11, lineHeight: 15, maxScale: 2 },
+	searchInput: { fontFamily: regular, fontSize: 15, lineHeight: 21, maxScale: 1.3 },
 	/** Segments and chips, several of which share one line. */
 	control: { fontFamily: medium, fontSize: 15, lineHeight: 20, maxScale: 1.3 },
 	/** Text over the camera preview, which must leave the guide box visible. */
 	hint: { fontFamily: medium, fontSize: 14, lineHeight: 18, maxScale: 1.3 },
 	/** Tab labels and grid cells, whose width is fixed. */
 	controlSmall: { fontFamily: medium, fontSize: 11, lineHeight: 14, maxScale: 1.3 },
-	sectionLabel: {
-		fontFamily: mono,
-		fontSize: 11,
-		lineHeight: 16,
-		letterSpacing: 0.88,
-		textTransform: "uppercase",
-		maxScale: 1.6,
-	},
+	sectionLabel: { ...uppercaseLabel, maxScale: 1.6 },
+	navigationLabel: { ...uppercaseLabel, maxScale: 1.15 },
 	mono: { fontFamily: mono, fontSize: 14, lineHeight: 22, maxScale: 2 },
 	monoSmall: { fontFamily: mono, fontSize: 13, lineHeight: 18, maxScale: 1.4 },
 	serial: { fontFamily: monoMedium, fontSize: 16, lineHeight: 21, maxScale: 1.75 },

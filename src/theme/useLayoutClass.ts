@@ -12,8 +12,6 @@ type LayoutClass = {
 
 export function useLayoutClass(): LayoutClass {
 	const { width, fontScale } = useWindowDimensions();
-	return {
-		isNarrow: width / fontScale < NARROW_WIDTH_POINTS,
-		isLargeText: fontScale > LARGE_FONT_SCALE,
-	};
+	const isLargeText = fontScale > LARGE_FONT_SCALE;
+	return { isNarrow: isLargeText || width / fontScale < NARROW_WIDTH_POINTS, isLargeText };
 }

@@ -1,8 +1,11 @@
 import { Fragment } from "react";
-import { Text as NativeText, StyleSheet } from "react-native";
+import { Text as NativeText } from "react-native";
 import { Text, type TextProps } from "@/components/ui/Text";
 import { formatSerial, type Serial } from "@/domain/serial/serial";
 import { fontFamilies } from "@/theme/typography";
+
+/** For the spaces between groups: a monospace space is as wide as a digit. */
+export const serialSpaceStyle = { fontFamily: fontFamilies.regular, letterSpacing: 1.5 };
 
 /** Separates the characters, so that a screen reader speaks digits instead of numbers. */
 export function spellSerial(serial: Serial): string {
@@ -22,15 +25,10 @@ export function SerialText({
 				.map((group, index) => (
 					// biome-ignore lint/suspicious/noArrayIndexKey: the index identifies a group.
 					<Fragment key={index}>
-						{index > 0 && <NativeText style={styles.space}> </NativeText>}
+						{index > 0 && <NativeText style={serialSpaceStyle}> </NativeText>}
 						{group}
 					</Fragment>
 				))}
 		</Text>
 	);
 }
-
-const styles = StyleSheet.create({
-	// A monospace space is as wide as a digit.
-	space: { fontFamily: fontFamilies.regular, letterSpacing: 1.5 },
-});

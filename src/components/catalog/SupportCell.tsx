@@ -8,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import type { SupportState } from "@/domain/catalog/types";
 import { radii, spacing } from "@/theme/layout";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
+import { useLayoutClass } from "@/theme/useLayoutClass";
 
 const STATE_APPEARANCES = {
 	yes: { icon: Check, color: "successText", styleName: "supported" },
@@ -21,14 +22,16 @@ type SupportCellProps = ViewProps & { state: SupportState; heading?: string };
 export function SupportCell({ state, heading, style, ...props }: SupportCellProps) {
 	const { t } = useTranslation();
 	const styles = useThemedStyles(themedStyles);
+	const { isLargeText } = useLayoutClass();
+	const textVariant = isLargeText ? "badge" : "controlSmall";
 	const { icon, color, styleName } = STATE_APPEARANCES[state];
 	return (
 		<View style={[styles.cell, styles[styleName], style]} {...props}>
 			<View style={styles.iconLine}>
-				{heading && <Text variant="controlSmall">{heading}</Text>}
+				{heading && <Text variant={textVariant}>{heading}</Text>}
 				<Icon icon={icon} size={18} strokeWidth={2} color={color} />
 			</View>
-			<Text variant="controlSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+			<Text variant={textVariant} color={color} numberOfLines={1} adjustsFontSizeToFit>
 				{t(`catalog.supportStates.${state}`)}
 			</Text>
 		</View>

@@ -32,7 +32,7 @@ export function ToolsGrid({ familyId, serial }: ToolSupportTarget) {
 				<View style={styles.grid}>
 					{!isNarrow && <ColumnHeadings />}
 					{resolveToolSupport(catalog, { familyId, serial }).map((support) => (
-						<ToolRow key={support.tool} support={support} isStacked={isNarrow} />
+						<ToolRow key={support.tool} support={support} />
 					))}
 				</View>
 				<Divider isInset />
@@ -63,19 +63,26 @@ function ColumnHeadings() {
 	);
 }
 
-/** A stacked row has the name above the cells, and each cell names its mode. */
-function ToolRow({ support, isStacked }: { support: ToolSupport; isStacked: boolean }) {
+/** A narrow row has the name above the cells, and each cell names its mode. */
+function ToolRow({ support }: { support: ToolSupport }) {
+	const { isNarrow, isLargeText } = useLayoutClass();
 	const { t } = useTranslation();
 	const toolName = t(`catalog.tools.${support.tool}`);
 	return (
-		<View style={isStacked ? styles.stackedRow : styles.row}>
-			<View style={isStacked ? styles.stackedName : styles.fill}>
+		<View style={isNarrow ? styles.stackedRow : styles.row}>
+			<View style={isNarrow ? styles.stackedName : styles.fill}>
 				<Text variant="value">{toolName}</Text>
 				<Text variant="caption" color="textSecondary">
 					{describeEvidence(t, support)}
 				</Text>
 			</View>
-			<View style={[styles.cells, !isStacked && styles.cellsBesideName]}>
+			<View
+				style={[
+					styles.cells,
+					!isNarrow && styles.cellsBesideName,
+					isLargeText && styles.cellColumn,
+				]}
+			>
 				{CONNECTION_MODES.map((mode) => {
 					const state = support.states[mode];
 					const modeName = t(`catalog.modes.${mode}`);
@@ -84,11 +91,11 @@ function ToolRow({ support, isStacked }: { support: ToolSupport; isStacked: bool
 						<SupportCell
 							key={mode}
 							state={state}
-							heading={isStacked ? modeName : undefined}
+							heading={isNarrow ? modeName : undefined}
 							accessible
 							role="img"
 							aria-label={label}
-							style={styles.fill}
+							style={!isLargeText && styles.fill}
 						/>
 					);
 				})}
@@ -110,6 +117,7 @@ const styles = StyleSheet.create({
 	},
 	cells: { flexDirection: "row", gap: 6 },
 	cellsBesideName: { width: "63%", minWidth: 192, marginLeft: "auto" },
+	cellColumn: { flexDirection: "column" },
 	columnLabel: { flex: 1, textAlign: "center" },
 	fill: { flex: 1 },
 	sourcesButton: {

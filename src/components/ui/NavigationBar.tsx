@@ -14,7 +14,7 @@ export function NavigationBar({ label, action }: { label: string; action?: React
 	return (
 		<View style={styles.bar}>
 			<IconButton icon={ArrowLeft} label={t("common.back")} onPress={() => navigation.goBack()} />
-			<Text variant="sectionLabel" color="textSecondary" style={styles.label}>
+			<Text variant="navigationLabel" color="textSecondary" style={styles.label}>
 				{label}
 			</Text>
 			<View style={styles.action}>{action}</View>

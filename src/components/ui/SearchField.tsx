@@ -43,6 +43,7 @@ export function SearchField({ placeholder, initialQuery = "", onQueryChange }: S
 		<View style={[styles.field, isFocused && styles.focused]}>
 			<Icon icon={Search} size={18} color="textSecondary" />
 			<TextInput
+				variant="searchInput"
 				role="searchbox"
 				aria-label={placeholder}
 				placeholder={placeholder}

@@ -51,7 +51,7 @@ export function ToolSourcesSheet({ route }: StaticScreenProps<ToolSupportTarget>
 						<Row
 							key={state}
 							title={<Text variant="bodySmall">{t(`result.sources.states.${state}`)}</Text>}
-							accessory={<SupportCell state={state} style={styles.cell} />}
+							detail={<SupportCell state={state} style={styles.cell} />}
 						/>
 					))}
 				</RowGroup>
@@ -77,5 +77,5 @@ function ToolSourceRow({ support: { tool, evidenceType, sources } }: { support: 
 }
 
 const styles = StyleSheet.create({
-	cell: { width: 84, marginVertical: spacing.sm },
+	cell: { minWidth: 84, paddingHorizontal: spacing.sm, marginVertical: spacing.sm },
 });

@@ -63,12 +63,13 @@ export const catalog: typeof en.catalog = {
 	},
 	serialForm: {
 		typeSerial: "Nummer eingeben",
-		description:
-			"Die Bosch-Nummer beginnt mit 0\u00A0281, 0\u00A0261 oder 0\u00A0280. Für den Buchstaben S tippen Sie\u00A05.",
+		help: "Die Bosch-Nummer beginnt mit 0\u00A0281, 0\u00A0261 oder 0\u00A0280. Für den Buchstaben S tippen Sie\u00A05.",
 		lookUp: "Suchen",
 		empty: "Geben Sie die 10 Stellen der Nummer ein.",
 		invalidLength: "Die Nummer hat 10 Stellen. Eingegeben: {{characterCount}}.",
 		invalidCharacter: "„{{character}}“ gehört nicht zur Nummer. Geben Sie nur die 10 Stellen ein.",
 		unreadCharacter: "Ersetzen Sie jedes „?“ durch die Ziffer auf dem Etikett.",
+		correctionHelp:
+			"Ihre Eingabe ersetzt die Nummer dieses Scans. Für den Buchstaben S tippen Sie\u00A05.",
 	},
 };

@@ -5,8 +5,6 @@ export const result: typeof en.result = {
 	typedAt: "Eingegeben: {{day}}, {{time}}",
 	serialNotRead: "Nicht gelesen",
 	correctSerial: "Nummer korrigieren",
-	correctSerialDescription:
-		"Ihre Eingabe ersetzt die Nummer dieses Scans. Für den Buchstaben S tippen Sie\u00A05.",
 	copySerial: "Nr. kopieren",
 	copied: "Kopiert",
 	copyFailed: "Kopieren fehlgeschlagen. Versuchen Sie es erneut.",

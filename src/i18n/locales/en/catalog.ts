@@ -61,12 +61,13 @@ export const catalog = {
 	},
 	serialForm: {
 		typeSerial: "Type serial",
-		description:
-			"The Bosch number starts with 0\u00A0281, 0\u00A0261 or 0\u00A0280. For the letter S, type\u00A05.",
+		help: "The Bosch number starts with 0\u00A0281, 0\u00A0261 or 0\u00A0280. For the letter S, type\u00A05.",
 		lookUp: "Look up",
 		empty: "Type the 10 digits of the serial.",
 		invalidLength: "A serial has 10 digits. You typed {{characterCount}}.",
 		invalidCharacter: "“{{character}}” is not part of a serial. Type only its 10 digits.",
 		unreadCharacter: "Replace each “?” with the digit on the label.",
+		correctionHelp:
+			"The serial you type replaces the one in this scan. For the letter S, type\u00A05.",
 	},
 };

@@ -3,8 +3,6 @@ export const result = {
 	typedAt: "Typed {{day}}, {{time}}",
 	serialNotRead: "Not read",
 	correctSerial: "Correct serial",
-	correctSerialDescription:
-		"The serial you type replaces the one in this scan. For the letter S, type\u00A05.",
 	copySerial: "Copy serial",
 	copied: "Copied",
 	copyFailed: "Could not copy the serial. Try again.",

@@ -63,13 +63,14 @@ export const catalog: typeof en.catalog = {
 	},
 	serialForm: {
 		typeSerial: "Saisir la réf.",
-		description:
-			"La référence Bosch commence par 0\u00A0281, 0\u00A0261 ou 0\u00A0280. Pour la lettre S, tapez\u00A05.",
+		help: "La référence Bosch commence par 0\u00A0281, 0\u00A0261 ou 0\u00A0280. Pour la lettre S, tapez\u00A05.",
 		lookUp: "Rechercher",
 		empty: "Saisissez les 10 chiffres de la référence.",
 		invalidLength: "Une référence compte 10 chiffres. Vous en avez saisi {{characterCount}}.",
 		invalidCharacter:
 			"«\u00A0{{character}}\u00A0» ne fait pas partie d’une référence. Saisissez seulement ses 10 chiffres.",
 		unreadCharacter: "Remplacez chaque «\u00A0?\u00A0» par le chiffre de l’étiquette.",
+		correctionHelp:
+			"Votre saisie remplace la référence de ce scan. Pour la lettre S, tapez\u00A05.",
 	},
 };

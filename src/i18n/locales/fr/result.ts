@@ -5,8 +5,6 @@ export const result: typeof en.result = {
 	typedAt: "Saisi\u00A0: {{day}}, {{time}}",
 	serialNotRead: "Non lue",
 	correctSerial: "Corriger la référence",
-	correctSerialDescription:
-		"Votre saisie remplace la référence de ce scan. Pour la lettre S, tapez\u00A05.",
 	copySerial: "Copier la réf.",
 	copied: "Copié",
 	copyFailed: "Copie impossible. Réessayez.",

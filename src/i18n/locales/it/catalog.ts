@@ -63,12 +63,13 @@ export const catalog: typeof en.catalog = {
 	},
 	serialForm: {
 		typeSerial: "Digita il codice",
-		description:
-			"Il codice Bosch inizia con 0\u00A0281, 0\u00A0261 o 0\u00A0280. Per la lettera S, digita\u00A05.",
+		help: "Il codice Bosch inizia con 0\u00A0281, 0\u00A0261 o 0\u00A0280. Per la lettera S, digita\u00A05.",
 		lookUp: "Cerca",
 		empty: "Digita le 10 cifre del codice.",
 		invalidLength: "Un codice ha 10 cifre. Cifre digitate: {{characterCount}}.",
 		invalidCharacter: "“{{character}}” non fa parte di un codice. Digita solo le 10 cifre.",
 		unreadCharacter: "Sostituisci ogni “?” con la cifra sull’etichetta.",
+		correctionHelp:
+			"Il codice digitato sostituisce quello di questa scansione. Per la lettera S, digita\u00A05.",
 	},
 };

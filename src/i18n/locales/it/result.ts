@@ -5,8 +5,6 @@ export const result: typeof en.result = {
 	typedAt: "Digitato: {{day}}, {{time}}",
 	serialNotRead: "Non letto",
 	correctSerial: "Correggi il codice",
-	correctSerialDescription:
-		"Il codice digitato sostituisce quello di questa scansione. Per la lettera S, digita\u00A05.",
 	copySerial: "Copia codice",
 	copied: "Copiato",
 	copyFailed: "Copia non riuscita. Riprova.",
