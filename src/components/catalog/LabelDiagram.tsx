@@ -54,7 +54,7 @@ function LabelDrawing() {
 	const styles = useThemedStyles(themedStyles);
 	return (
 		<View aria-hidden style={styles.label}>
-			<PrintedField field="oemNumber" text="03L 906 018 JL" />
+			<PrintedField field="oemNumber" text="03L 907 309 AE" />
 			<View style={[styles.printedField, styles.serialField]}>
 				<SerialText serial="0281017946" color="primaryText" allowFontScaling={false} />
 				<FieldMarker field="serial" />

@@ -1,5 +1,13 @@
+import { PETROL_LABEL } from "@test/labels";
 import { createNumberedRecords, createRecord } from "@test/records";
 import { renderApp } from "@test/renderApp";
+import {
+	dragHistoryRow,
+	getHistoryRows,
+	openTab,
+	pressButton,
+	swipeHistoryRow,
+} from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { SEARCH_DEBOUNCE_MS } from "@/components/ui/SearchField";
 import { MAX_RECORD_COUNT } from "@/domain/history/retention";
@@ -21,16 +29,12 @@ const ROW_LABELS = [
 	"0 2 8 1 0 1 4 0 6 1, 11:20, EDC16U34-3.42, Exact",
 ];
 
-const getRows = () => screen.queryAllByLabelText(/^(0|No serial).*, \d\d:\d\d, /);
-const getRowLabels = () => getRows().map((row) => row.props.accessibilityLabel);
+const getRowLabels = () => getHistoryRows().map((row) => row.props.accessibilityLabel);
 const getDayHeadings = () =>
 	screen
 		.getAllByRole("heading")
 		.slice(1)
 		.map((heading) => heading.props.children);
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
-const openTab = (name) => fireEvent.press(screen.getByRole("tab", { name }));
-const swipeRow = (index) => fireEvent(getRows()[index], "swipeableOpen");
 
 async function openHistory(options = {}) {
 	const app = await renderApp({ records, languageTags: ["en-GB"], ...options });
@@ -74,13 +78,13 @@ describe("the list", () => {
 		],
 	])("describes %s", async (_description, fields, expectedTexts) => {
 		await openHistory({ records: [createRecordAt("2027-01-15T09:41", fields)] });
-		expect(getRows()[0]).toHaveTextContent(expectedTexts.join(""));
+		expect(getHistoryRows()[0]).toHaveTextContent(expectedTexts.join(""));
 	});
 
 	it("opens a record's Result without a write", async () => {
 		const { storage } = await openHistory();
 		const { writeCount } = storage;
-		fireEvent.press(getRows()[1]);
+		fireEvent.press(getHistoryRows()[1]);
 		expect(await screen.findByText("Scanned Yesterday, 16:05")).toBeOnTheScreen();
 		expect(storage.writeCount).toBe(writeCount);
 	});
@@ -88,7 +92,7 @@ describe("the list", () => {
 	it("shows a scan that was made after it was first opened", async () => {
 		const app = await openHistory();
 		openTab("Scan");
-		app.showLabel(["BOSCH", "0 261 S04 390"]);
+		app.showLabel(PETROL_LABEL);
 		pressButton("Scan again");
 		openTab("History");
 		expect(await screen.findByText("0 261 S04 390")).toBeOnTheScreen();
@@ -97,7 +101,7 @@ describe("the list", () => {
 	it("mounts a bounded number of rows for a full history", async () => {
 		await openHistory({ records: createNumberedRecords(MAX_RECORD_COUNT) });
 		expect(screen.getByText("Job 0")).toBeOnTheScreen();
-		expect(getRows().length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
+		expect(getHistoryRows().length).toBeLessThan(MAX_MOUNTED_ROW_COUNT);
 	});
 
 	it("renames Today when midnight passes", async () => {
@@ -131,7 +135,9 @@ describe("search", () => {
 
 describe("deleting", () => {
 	const deleteByAction = () =>
-		fireEvent(getRows()[1], "accessibilityAction", { nativeEvent: { actionName: "delete" } });
+		fireEvent(getHistoryRows()[1], "accessibilityAction", {
+			nativeEvent: { actionName: "delete" },
+		});
 
 	function deleteByButton() {
 		pressButton("Edit list");
@@ -139,26 +145,37 @@ describe("deleting", () => {
 	}
 
 	it.each([
-		["a swipe", () => swipeRow(1)],
+		["a swipe", () => swipeHistoryRow(1)],
 		["the screen reader action", deleteByAction],
 		["the button of edit mode", deleteByButton],
 	])("removes a record with %s", async (_description, deleteSecondRecord) => {
 		await openHistory();
-		deleteSecondRecord();
+		await deleteSecondRecord();
 		expect(getRowLabels()).toEqual([ROW_LABELS[0], ROW_LABELS[2]]);
 		expect(screen.getByRole("alert")).toHaveTextContent("Deleted");
 	});
 
-	it("ignores a press on a row that is being swiped", async () => {
+	it.each([
+		["short", { translationX: -40 }],
+		["cancelled", { translationX: -150, state: State.CANCELLED }],
+	])("keeps the row usable after a %s swipe", async (_description, lastEvent) => {
 		await openHistory();
-		fireEvent(getRows()[1], "swipeableOpenStartDrag");
-		fireEvent.press(getRows()[1]);
+		await swipeHistoryRow(1, lastEvent);
+		fireEvent.press(getHistoryRows()[1]);
+		expect(screen.getByText("Scanned Yesterday, 16:05")).toBeOnTheScreen();
+	});
+
+	it("ignores a press on a row that is being swiped", async () => {
+		const app = await openHistory();
+		dragHistoryRow(1);
+		await app.advanceTime(0);
+		fireEvent.press(getHistoryRows()[1]);
 		expect(screen.queryByText("Scanned Yesterday, 16:05")).toBeNull();
 	});
 
 	it("restores the record with Undo", async () => {
 		await openHistory();
-		swipeRow(1);
+		await swipeHistoryRow(1);
 		pressButton("Undo");
 		expect(getRowLabels()).toContain(ROW_LABELS[1]);
 	});
@@ -166,7 +183,7 @@ describe("deleting", () => {
 	it("keeps the row and offers no Undo when the write fails", async () => {
 		const { storage } = await openHistory();
 		storage.failsOnWrite = true;
-		deleteByAction();
+		await swipeHistoryRow(1);
 		expect(getRowLabels()).toEqual(ROW_LABELS);
 		expect(screen.getByRole("alert")).toHaveTextContent(/Could not save/);
 		expect(screen.queryByText("Undo")).toBeNull();
@@ -184,7 +201,7 @@ describe("Clear all", () => {
 
 	it("leaves the empty state and withdraws a pending Undo", async () => {
 		await openHistory();
-		swipeRow(0);
+		await swipeHistoryRow(0);
 		pressButton("Clear all");
 		pressButton("Delete all scans");
 		expect(screen.getByText("Scans you make appear here")).toBeOnTheScreen();

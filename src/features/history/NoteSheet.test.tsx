@@ -1,14 +1,16 @@
+import { EXACT_LABEL } from "@test/labels";
+import { readStoredRecords } from "@test/readStoredRecords";
 import { renderApp } from "@test/renderApp";
+import { pressButton } from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const getField = () => screen.getByLabelText("Job or car");
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 /** The sheet's callback for a drag down or a tap on the backdrop. */
 const dismissSheet = () => fireEvent(getField(), "close");
 
 async function openNoteSheet(typedText) {
 	const app = await renderApp();
-	app.showLabel(["BOSCH", "0 281 012 345"]);
+	app.showLabel(EXACT_LABEL);
 	pressButton("Add a note");
 	fireEvent.changeText(getField(), typedText);
 	return app;
@@ -30,7 +32,7 @@ describe("NoteSheet", () => {
 	it("saves the note when the app moves to the background", async () => {
 		const app = await openNoteSheet("Golf 5 ");
 		await app.setAppState("background");
-		expect([...app.storage.entries.values()].join()).toContain('"note":"Golf 5"');
+		expect(readStoredRecords(app.storage)[0].note).toBe("Golf 5");
 	});
 
 	it("removes the note when the field is emptied", async () => {

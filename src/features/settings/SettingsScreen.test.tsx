@@ -1,4 +1,5 @@
 import { loadBundledCatalog, readBundledCatalogAsset } from "@test/catalogs";
+import { EXACT_LABEL } from "@test/labels";
 import { createRecord } from "@test/records";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
@@ -36,7 +37,7 @@ describe("SettingsScreen", () => {
 		const app = await openSettings();
 		await pressControl("switch", "Vibrate on match");
 		await pressControl("tab", "Scan");
-		app.showLabel(["BOSCH", "0 281 012 345"]);
+		app.showLabel(EXACT_LABEL);
 		expect(screen.getByText("Exact")).toBeOnTheScreen();
 		expect(app.deviceLog.hapticCount).toBe(0);
 	});

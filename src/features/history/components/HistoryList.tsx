@@ -53,7 +53,6 @@ export function HistoryList() {
 					sections={sections}
 					getItemKey={(record) => record.id}
 					renderItem={(record) => <HistoryRow record={record} isEditing={isEditing} />}
-					bottomInset={keyboardHeight}
 				/>
 			) : (
 				<View style={[styles.fill, { paddingBottom: keyboardHeight }]}>

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { TFunction } from "i18next";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { MatchBadge } from "@/components/catalog/MatchBadge";
@@ -28,7 +27,6 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	const catalog = useCatalog();
 	const { isNarrow, isLargeText } = useLayoutClass();
 	const deleteRecord = useDeleteRecord(record.id);
-	const [isSwiping, setIsSwiping] = useState(false);
 
 	const serial = getRecordSerial(record);
 	const spokenSerial = serial === null ? t("history.noSerial") : spellSerial(serial);
@@ -39,8 +37,7 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	const isBadgeStacked = isLargeText || (isNarrow && isEditing);
 
 	function openResult() {
-		// A press during a swipe would open a record that is about to be deleted.
-		if (!isSwiping) navigation.navigate("Result", { source: "history", recordId: record.id });
+		navigation.navigate("Result", { source: "history", recordId: record.id });
 	}
 
 	const subtitle = (
@@ -60,18 +57,23 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	return (
 		<View style={styles.container}>
 			<View style={styles.record}>
-				<SwipeToDelete onDelete={deleteRecord} onSwipingChange={setIsSwiping}>
-					<Row
-						aria-label={joinDetails([spokenSerial, time, model, matchLabel, record.note], ", ")}
-						accessibilityActions={[{ name: "delete", label: t("history.delete") }]}
-						onAccessibilityAction={({ nativeEvent }) => {
-							if (nativeEvent.actionName === "delete") deleteRecord();
-						}}
-						title={serial === null ? t("history.noSerial") : <SerialText serial={serial} />}
-						subtitle={subtitle}
-						accessory={isBadgeStacked ? null : badge}
-						onPress={openResult}
-					/>
+				<SwipeToDelete onDelete={deleteRecord}>
+					{(isSwiping) => (
+						<Row
+							aria-label={joinDetails([spokenSerial, time, model, matchLabel, record.note], ", ")}
+							accessibilityActions={[{ name: "delete", label: t("history.delete") }]}
+							onAccessibilityAction={({ nativeEvent }) => {
+								if (nativeEvent.actionName === "delete") deleteRecord();
+							}}
+							title={serial === null ? t("history.noSerial") : <SerialText serial={serial} />}
+							subtitle={subtitle}
+							accessory={isBadgeStacked ? null : badge}
+							// A press during a swipe would open a record that is about to be deleted.
+							onPress={() => {
+								if (!isSwiping) openResult();
+							}}
+						/>
+					)}
 				</SwipeToDelete>
 			</View>
 			{isEditing && (

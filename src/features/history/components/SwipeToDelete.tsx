@@ -1,47 +1,70 @@
 import Trash from "lucide-react-native/icons/trash";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import ReanimatedSwipeable, {
-	type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/layout";
+import { fastTiming } from "@/theme/motion";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
 
-/** The row springs back when it is released before the whole Delete label shows. */
+/** The axis on which a touch first moves this far decides between a swipe and a scroll. */
+const ACTIVATION_DISTANCE_POINTS = 12;
+/** The row slides back when it is released before the whole Delete label shows. */
 const DELETE_THRESHOLD_POINTS = 88;
-/** Stiffer than the default, because the record is deleted only when the spring has settled. */
-const RELEASE_SPRING = { mass: 0.5, energyThreshold: 1e-4 };
+/** A flick counts as the distance that it would cover in this time. */
+const FLICK_DURATION_SECONDS = 0.05;
 
 type SwipeToDeleteProps = {
 	/** Returns false when the deletion failed. */
 	onDelete: () => boolean;
-	/** Receives true when a drag starts, and false once the row is back at rest. */
-	onSwipingChange: (isSwiping: boolean) => void;
-	children: ReactNode;
+	/** `isSwiping` is true from the start of a drag until the row is back at rest. */
+	children: (isSwiping: boolean) => ReactNode;
 };
 
-export function SwipeToDelete({ onDelete, onSwipingChange, children }: SwipeToDeleteProps) {
-	const swipeableRef = useRef<SwipeableMethods>(null);
+/** Lighter than ReanimatedSwipeable, which mounts seven animated views and two gestures per row. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+	const { width: windowWidth } = useWindowDimensions();
+	const [isSwiping, setIsSwiping] = useState(false);
+	const offsetX = useSharedValue(0);
+	const rowPosition = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
 
-	function deleteOrClose() {
-		if (!onDelete()) swipeableRef.current?.close();
-	}
+	const closeRow = () => {
+		offsetX.set(
+			withTiming(0, fastTiming, (isFinished) => {
+				if (isFinished) scheduleOnRN(setIsSwiping, false);
+			}),
+		);
+	};
+
+	const deleteRow = () => {
+		if (!onDelete()) closeRow();
+	};
+
+	const panGesture = Gesture.Pan()
+		.activeOffsetX(-ACTIVATION_DISTANCE_POINTS)
+		.failOffsetY([-ACTIVATION_DISTANCE_POINTS, ACTIVATION_DISTANCE_POINTS])
+		.onStart(() => scheduleOnRN(setIsSwiping, true))
+		.onUpdate(({ translationX }) => offsetX.set(Math.min(0, translationX)))
+		.onEnd(({ translationX, velocityX }, isReleased) => {
+			const distance = -(translationX + velocityX * FLICK_DURATION_SECONDS);
+			if (isReleased && distance >= DELETE_THRESHOLD_POINTS) {
+				offsetX.set(withTiming(-windowWidth, fastTiming, () => scheduleOnRN(deleteRow)));
+			} else {
+				scheduleOnRN(closeRow);
+			}
+		});
 
 	return (
-		<ReanimatedSwipeable
-			ref={swipeableRef}
-			rightThreshold={DELETE_THRESHOLD_POINTS}
-			renderRightActions={() => <DeleteBackground />}
-			animationOptions={RELEASE_SPRING}
-			onSwipeableOpenStartDrag={() => onSwipingChange(true)}
-			onSwipeableClose={() => onSwipingChange(false)}
-			onSwipeableOpen={deleteOrClose}
-		>
-			{children}
-		</ReanimatedSwipeable>
+		<View>
+			{isSwiping && <DeleteBackground />}
+			<GestureDetector gesture={panGesture} touchAction="pan-y">
+				<Animated.View style={rowPosition}>{children(isSwiping)}</Animated.View>
+			</GestureDetector>
+		</View>
 	);
 }
 
@@ -62,7 +85,7 @@ function DeleteBackground() {
 
 const themedStyles = createThemedStyles(({ colors }) => ({
 	background: {
-		flex: 1,
+		...StyleSheet.absoluteFill,
 		alignItems: "flex-end",
 		justifyContent: "center",
 		backgroundColor: colors.error,

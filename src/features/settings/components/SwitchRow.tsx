@@ -32,7 +32,7 @@ export function SwitchRow({ icon, title, isOn, onChange }: SwitchRowProps) {
 			title={title}
 			accessory={
 				<View style={[styles.track, isOn && styles.checkedTrack]}>
-					<Animated.View style={[styles.thumb, thumbPosition]} />
+					<Animated.View style={[styles.thumb, isOn && styles.checkedThumb, thumbPosition]} />
 				</View>
 			}
 			onPress={() => onChange(!isOn)}
@@ -52,6 +52,7 @@ const themedStyles = createThemedStyles(({ colors }) => ({
 		height: THUMB_SIZE_POINTS,
 		margin: 3,
 		borderRadius: radii.full,
-		backgroundColor: colors.textOnFill,
+		backgroundColor: colors.surface,
 	},
+	checkedThumb: { backgroundColor: colors.textOnFill },
 }));

@@ -4,7 +4,7 @@ export const settings: typeof en.settings = {
 	defaultMode: "Standard-Scanmodus",
 	general: "Allgemein",
 	about: "Info",
-	defaultLens: "Standardobjektiv",
+	defaultLens: "Standard-Objektiv",
 	haptics: "Bei Treffer vibrieren",
 	keepHistory: "Verlauf speichern",
 	appearance: "Darstellung",
