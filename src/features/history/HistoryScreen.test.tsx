@@ -9,6 +9,7 @@ import {
 	swipeHistoryRow,
 } from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { SEARCH_DEBOUNCE_MS } from "@/components/ui/SearchField";
 import { MAX_RECORD_COUNT } from "@/domain/history/retention";
 import { DAY_POLL_INTERVAL_MS } from "./hooks/useCurrentDay";
