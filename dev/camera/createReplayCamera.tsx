@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import type { CameraPreviewProps, FrameSource } from "@/services/frameSource";
 import { createFakeCamera, type FakeCamera, type FakeCameraOptions } from "../fakes/fakeCamera";
 import type { LabelScenario } from "../scenarios/types";
@@ -21,7 +21,8 @@ type ReplayPreviewProps = CameraPreviewProps & { camera: FakeCamera; scenario: L
 
 function ReplayPreview({ camera, scenario, ...previewProps }: ReplayPreviewProps) {
 	const { Preview } = camera.frameSource;
-	const { isActive, isTorchOn } = previewProps;
+	const { isActive, isTorchOn, onStarted } = previewProps;
+	const [hasStarted, setHasStarted] = useState(false);
 	const emitFrame = useEffectEvent((frameIndex: number) => {
 		camera.emitFrame(getReplayFrame(scenario, frameIndex, isTorchOn));
 	});
@@ -38,10 +39,15 @@ function ReplayPreview({ camera, scenario, ...previewProps }: ReplayPreviewProps
 		return () => clearInterval(intervalId);
 	}, [isActive]);
 
+	function handleStarted() {
+		setHasStarted(true);
+		onStarted();
+	}
+
 	return (
 		<>
-			<Preview {...previewProps} />
-			<CameraScene labels={scenario.labels} {...previewProps} />
+			<Preview {...previewProps} onStarted={handleStarted} />
+			{hasStarted && <CameraScene labels={scenario.labels} {...previewProps} />}
 		</>
 	);
 }
