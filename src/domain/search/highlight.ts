@@ -1,5 +1,5 @@
 import { listNumberFragments } from "./numberFragments";
-import type { SearchQuery } from "./parseQuery";
+import { listMergedQueries, type SearchQuery } from "./parseQuery";
 import { foldSearchText } from "./searchText";
 
 const OPTIONAL_SEPARATORS = "[ .,/+-]*?";
@@ -12,7 +12,7 @@ const PATTERNS_BY_CHARACTER: Record<string, string> = { ".": "[.,]", ",": "[.,]"
 export type TextPart = { text: string; startIndex: number; isMatch: boolean };
 
 /** Splits display text into the parts that a query matches and the parts between them. */
-export type Highlighter = {
+type Highlighter = {
 	splitName: (text: string) => TextPart[];
 	splitNumber: (text: string) => TextPart[];
 };
@@ -21,9 +21,7 @@ type TextRange = { start: number; end: number };
 
 export function createHighlighter(query: SearchQuery): Highlighter {
 	const { words } = query;
-	const namePatterns = words.map((word, index) =>
-		createWordPattern(word, index === words.length - 1),
-	);
+	const namePatterns = [query, ...listMergedQueries(query)].flatMap(createWordPatterns);
 	if (words.length > 1) namePatterns.push(createWordPattern(words.join(""), true));
 	const fragmentPatterns = listNumberFragments(query).map(
 		(fragment) => new RegExp(allowSeparators(fragment), "gi"),
@@ -32,6 +30,10 @@ export function createHighlighter(query: SearchQuery): Highlighter {
 		splitName: (text) => splitText(text, findRanges(foldEachCharacter(text), namePatterns)),
 		splitNumber: (text) => splitText(text, findRanges(text, fragmentPatterns)),
 	};
+}
+
+function createWordPatterns({ words }: SearchQuery): RegExp[] {
+	return words.map((word, index) => createWordPattern(word, index === words.length - 1));
 }
 
 /** Matches display text where the word's `SearchTerm` matches the name. */

@@ -9,8 +9,8 @@ const MAKE_ALIASES = new Map([
 	["Chevrolet", ["Chevy"]],
 ]);
 const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX"];
-/** Any space but the one in "C 220". */
-const ENGINE_SEPARATOR_PATTERN = /(?<!^[A-Z]+) /;
+/** Any space but the one in "C 220", and the missing one in "3.0d". */
+const ENGINE_SEPARATOR_PATTERN = /(?<!^[A-Z]+) |(?<=\d\.\d)(?=[A-Za-z])/;
 
 /** The name of a family, make, model, generation or engine, prepared for matching. */
 export type Name = {

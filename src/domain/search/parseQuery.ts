@@ -1,6 +1,8 @@
 import { MANUFACTURER } from "@/domain/catalog/types";
 import { formatTokens, formatWords, joinTokens, splitWords } from "./tokens";
 
+/** Bounds the work for pasted text. The longest OEM number, typed with spaces, has fewer words. */
+const MAX_WORD_COUNT = 24;
 const DISPLACEMENT_PATTERN = /^[1-9][.,]\d(?![\d.,])/;
 const NUMBER_GROUP_PATTERN = /^\d|\d{3}/;
 /** Where a space is missing in "golf1.9", "1.8t" and "c220cdi". */
@@ -25,13 +27,23 @@ export type SearchQuery = {
 export function parseQuery(text: string): SearchQuery {
 	const words = splitWords(text).flatMap((word) => word.split(MISSING_SPACE_PATTERN));
 	// Every unit has this manufacturer, so the word selects nothing.
-	return createQuery(words.filter((word) => word !== MANUFACTURER.toLowerCase()));
+	const selectiveWords = words.filter((word) => word !== MANUFACTURER.toLowerCase());
+	return createQuery(selectiveWords.slice(0, MAX_WORD_COUNT));
 }
 
 /** Reads the words as one name that was typed with other separators: "med17 5 5". */
 export function createJoinedTerm(query: SearchQuery): SearchTerm | null {
 	if (query.words.length < 2 || DISPLACEMENT_PATTERN.test(query.words.join(" "))) return null;
 	return createTokenTerm(joinTokens(query.tokenText));
+}
+
+/** Lists each reading in which a single character belongs to a neighboring word: "audi a 3". */
+export function listMergedQueries({ words }: SearchQuery): SearchQuery[] {
+	return words.flatMap((word, index) => {
+		const nextWord = words[index + 1];
+		if (nextWord === undefined || (word.length > 1 && nextWord.length > 1)) return [];
+		return createQuery([...words.slice(0, index), word + nextWord, ...words.slice(index + 2)]);
+	});
 }
 
 /** Separates the groups of a part number from the names around it: "golf 03g 906 021". */

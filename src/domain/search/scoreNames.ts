@@ -1,16 +1,25 @@
 import { listCandidateNames, type NameIndex } from "./nameIndex";
 import { scoreName } from "./names";
-import { createJoinedTerm, type SearchQuery, type SearchTerm } from "./parseQuery";
+import {
+	createJoinedTerm,
+	listMergedQueries,
+	type SearchQuery,
+	type SearchTerm,
+} from "./parseQuery";
 import type { Scores } from "./scores";
 
 /** The rows of one name that a term matches. */
 type NameMatch = { rowIndexes: readonly number[]; score: number };
 
-/**
- * Scores each row by the better of two readings: every term matches one of its names, or all terms
- * together match one name. Returns null if no row matches.
- */
+/** Returns one score per row, or null if no row matches. */
 export function scoreNames(index: NameIndex, query: SearchQuery): Scores | null {
+	let scores = scoreQuery(index, query);
+	for (const mergedQuery of listMergedQueries(query)) scores ??= scoreQuery(index, mergedQuery);
+	return scores;
+}
+
+/** A row matches if each term matches one of its names, or if all terms together match one. */
+function scoreQuery(index: NameIndex, query: SearchQuery): Scores | null {
 	const termScores = scoreTerms(index, query);
 	const joinedTerm = createJoinedTerm(query);
 	const joinedMatches = joinedTerm ? findMatches(index, joinedTerm, query) : [];
@@ -24,8 +33,12 @@ export function scoreNames(index: NameIndex, query: SearchQuery): Scores | null 
 
 /** A row scores the sum, over all terms, of the name that the term matches best. */
 function scoreTerms(index: NameIndex, query: SearchQuery): Scores | null {
-	const matchesByTerm = query.terms.map((term) => findMatches(index, term, query));
-	if (matchesByTerm.some((matches) => matches.length === 0)) return null;
+	const matchesByTerm: NameMatch[][] = [];
+	for (const term of query.terms) {
+		const matches = findMatches(index, term, query);
+		if (matches.length === 0) return null;
+		matchesByTerm.push(matches);
+	}
 	const [firstMatches = [], ...otherMatches] = matchesByTerm;
 	let scores = new Uint16Array(index.rowCount);
 	for (const { rowIndexes, score } of firstMatches) raiseScores(scores, rowIndexes, score);

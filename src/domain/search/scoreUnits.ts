@@ -1,6 +1,6 @@
 import { getNumberFragments, getRevisionFragment } from "./numberFragments";
 import { scoreFragment } from "./numberIndex";
-import { type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { hasDisplacement, type SearchQuery, splitMixedQuery } from "./parseQuery";
 import { scoreNames } from "./scoreNames";
 import {
 	multiplyScores,
@@ -13,11 +13,10 @@ import type { SearchIndex } from "./searchIndex";
 
 /** Returns one score per unit, or null if no unit matches. */
 export function scoreUnits(index: SearchIndex, query: SearchQuery): Scores | null {
-	return (
-		addNumberScores(index, query, scoreUnitNames(index, query)) ??
-		scoreMixedQuery(index, query) ??
-		scoreRevisions(index, query)
-	);
+	const scores = addNumberScores(index, query, scoreUnitNames(index, query));
+	// The "2.3" of "edc15c7-2.3" is an engine size or a hardware revision.
+	if (scores !== null && !hasDisplacement(query)) return scores;
+	return addRevisionScores(index, query, scores) ?? scoreMixedQuery(index, query);
 }
 
 /** A unit scores as the best of its rows. */
@@ -49,6 +48,19 @@ function addNumberScores(
 	return matchCount > 0 ? scores : nameScores;
 }
 
+/** Adds the units whose type and hardware revision match the whole query. */
+function addRevisionScores(
+	index: SearchIndex,
+	query: SearchQuery,
+	nameScores: Scores | null,
+): Scores | null {
+	const fragment = getRevisionFragment(query);
+	if (fragment === null) return nameScores;
+	const scores = nameScores ?? new Uint16Array(index.catalog.units.length);
+	const revisionScores = multiplyScores(REVISION_SCORES, query.terms.length);
+	return scoreFragment(index.revisions, fragment, revisionScores, scores) > 0 ? scores : nameScores;
+}
+
 /** Scores the units that match both the number and the names in "golf 03g 906 021". */
 function scoreMixedQuery(index: SearchIndex, query: SearchQuery): Scores | null {
 	const { numberQuery, nameQuery } = splitMixedQuery(query);
@@ -63,11 +75,4 @@ function scoreMixedQuery(index: SearchIndex, query: SearchQuery): Scores | null 
 		else hasMatch = true;
 	}
 	return hasMatch ? numberScores : null;
-}
-
-function scoreRevisions(index: SearchIndex, query: SearchQuery): Scores | null {
-	const fragment = getRevisionFragment(query);
-	if (fragment === null) return null;
-	const scores = new Uint16Array(index.catalog.units.length);
-	return scoreFragment(index.revisions, fragment, REVISION_SCORES, scores) > 0 ? scores : null;
 }

@@ -7,7 +7,7 @@ export type FragmentScores = { whole: number; edge: number; infix: number };
 /** Per term, on the scale of `NAME_SCORES`. */
 export const SERIAL_SCORES: FragmentScores = { whole: 9, edge: 5, infix: 2 };
 export const OEM_NUMBER_SCORES: FragmentScores = { whole: 8, edge: 4, infix: 1 };
-export const REVISION_SCORES: FragmentScores = { whole: 7, edge: 3, infix: 0 };
+export const REVISION_SCORES: FragmentScores = { whole: 8, edge: 3, infix: 0 };
 
 /** One score per row. 0 means that the row does not match. */
 export type Scores = Uint16Array;

@@ -23,7 +23,7 @@ export function VehicleModelScreen({ route }: StaticScreenProps<VehicleModelPara
 	]);
 
 	function getSectionTitle(generation: string | null): string {
-		if (generation !== null) return joinDetails([model, generation], " ");
+		if (generation !== null) return joinDetails([model, generation]);
 		return t(generations.length > 1 ? "library.unknownGeneration" : "library.sections.units");
 	}
 

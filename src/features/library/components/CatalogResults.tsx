@@ -1,7 +1,6 @@
 import { use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupedList } from "@/components/ui/GroupedList";
-import { useKeyboardHeight } from "@/components/ui/useKeyboardHeight";
 import type { Catalog } from "@/domain/catalog/types";
 import { listMakes } from "@/domain/library/makes";
 import type { SearchIndex } from "@/domain/search/searchIndex";
@@ -9,8 +8,8 @@ import { searchEcus, searchVehicles, type VehicleResults } from "@/domain/search
 import { useCatalog } from "@/stores/CatalogContext";
 import { createSection } from "../createSection";
 import { SearchContext } from "../SearchContext";
+import { NoMatches } from "./EmptyResults";
 import { FamilyRow, MakeRow, ModelRow } from "./GroupRows";
-import { NoMatches } from "./NoMatches";
 import { PreparingSearch } from "./PreparingSearch";
 import { UnitRow } from "./UnitRow";
 
@@ -24,7 +23,6 @@ type CatalogResultsProps = { index: SearchIndex | null; segment: "ecu" | "vehicl
 export function CatalogResults({ index, segment }: CatalogResultsProps) {
 	const { t } = useTranslation();
 	const catalog = useCatalog();
-	const keyboardHeight = useKeyboardHeight();
 	const { queryText, hasTerms } = use(SearchContext);
 	const results = useMemo((): Results | null => {
 		if (!hasTerms) return listAllItems(catalog, segment);
@@ -43,7 +41,6 @@ export function CatalogResults({ index, segment }: CatalogResultsProps) {
 			sections={sections}
 			getItemKey={(_item, itemIndex) => String(itemIndex)}
 			renderItem={renderItem}
-			bottomInset={keyboardHeight}
 		/>
 	);
 }

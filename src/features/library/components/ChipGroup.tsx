@@ -14,7 +14,7 @@ type ChipGroupProps<Value> = {
 	onSelect: (value: Value) => void;
 };
 
-/** One line of chips, of which exactly one is selected. */
+/** Chips, of which exactly one is selected. */
 export function ChipGroup<Value extends string>({
 	label,
 	values,
@@ -34,7 +34,11 @@ export function ChipGroup<Value extends string>({
 						role="radio"
 						aria-checked={isSelected}
 						onPress={() => onSelect(value)}
-						style={[styles.chip, !isLargeText && styles.equalWidth, isSelected && styles.selected]}
+						style={[
+							styles.chip,
+							isLargeText ? styles.contentWidth : styles.equalWidth,
+							isSelected && styles.selected,
+						]}
 					>
 						<Text
 							variant="control"
@@ -52,19 +56,18 @@ export function ChipGroup<Value extends string>({
 }
 
 const themedStyles = createThemedStyles(({ colors }) => ({
-	group: { flexDirection: "row", gap: spacing.sm },
+	group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
 	chip: {
 		flexGrow: 1,
-		flexShrink: 1,
 		minHeight: sizes.minTouchTarget,
 		alignItems: "center",
 		justifyContent: "center",
-		paddingHorizontal: spacing.xs,
 		borderWidth: 1,
 		borderColor: colors.border,
 		borderRadius: radii.full,
 		backgroundColor: colors.surface,
 	},
-	equalWidth: { flexBasis: 0 },
+	equalWidth: { flexBasis: 0, paddingHorizontal: spacing.xs },
+	contentWidth: { paddingHorizontal: spacing.sm },
 	selected: { borderColor: colors.surfaceInverse, backgroundColor: colors.surfaceInverse },
 }));

@@ -1,10 +1,9 @@
 import { use } from "react";
 import { Text as NativeText } from "react-native";
-import { SerialText, spellSerial } from "@/components/catalog/SerialText";
+import { SerialText, serialSpaceStyle, spellSerial } from "@/components/catalog/SerialText";
 import { Text } from "@/components/ui/Text";
 import { formatSerial, type Serial } from "@/domain/serial/serial";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
-import { fontFamilies } from "@/theme/typography";
 import { SearchContext } from "../SearchContext";
 
 /** A SerialText with its matched digits in blue and underlined, as its font has no bold weight. */
@@ -16,7 +15,7 @@ export function HighlightedSerial({ serial }: { serial: Serial }) {
 		[...text.matchAll(/ |\S+/g)].map((span) => (
 			<NativeText
 				key={startIndex + span.index}
-				style={[isMatch && styles.match, span[0] === " " && styles.space]}
+				style={[isMatch && styles.match, span[0] === " " && serialSpaceStyle]}
 			>
 				{span[0]}
 			</NativeText>
@@ -31,5 +30,4 @@ export function HighlightedSerial({ serial }: { serial: Serial }) {
 
 const themedStyles = createThemedStyles(({ colors }) => ({
 	match: { color: colors.primaryText, textDecorationLine: "underline" },
-	space: { fontFamily: fontFamilies.regular },
 }));

@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-import SearchX from "lucide-react-native/icons/search-x";
 import Wrench from "lucide-react-native/icons/wrench";
 import { use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,9 +12,11 @@ import { listSupportedUnits, type SupportedUnits } from "@/domain/library/suppor
 import type { SearchIndex } from "@/domain/search/searchIndex";
 import { searchSupportedUnits } from "@/domain/search/searchLibrary";
 import { useCatalog } from "@/stores/CatalogContext";
+import { useLayoutClass } from "@/theme/useLayoutClass";
+import { createSection } from "../createSection";
 import { useIsCompactHeight } from "../hooks/useIsCompactHeight";
 import { SearchContext } from "../SearchContext";
-import { EmptyMessage } from "./EmptyMessage";
+import { EmptyResults, NoMatches } from "./EmptyResults";
 import { PreparingSearch } from "./PreparingSearch";
 import { ToolPicker, type ToolPickerProps } from "./ToolPicker";
 import { UnitRow } from "./UnitRow";
@@ -27,6 +28,7 @@ export function ToolResults({ index, selection, onSelect }: ToolResultsProps) {
 	const { t } = useTranslation();
 	const catalog = useCatalog();
 	const keyboardHeight = useKeyboardHeight();
+	const { isLargeText } = useLayoutClass();
 	const isPickerHidden = useIsCompactHeight() && keyboardHeight > 0;
 	const { queryText, hasTerms } = use(SearchContext);
 	const { tool, mode } = selection;
@@ -36,39 +38,37 @@ export function ToolResults({ index, selection, onSelect }: ToolResultsProps) {
 		if (!hasTerms) return supported.units;
 		return index && searchSupportedUnits(index, supported, queryText);
 	}, [index, supported, queryText, hasTerms]);
-	const section = {
-		key: "units",
-		title: joinDetails([labels.tool, labels.mode]),
-		detail: t("library.unitCount", { count: units?.length ?? 0 }),
-		items: units ?? [],
-	};
+	const header = isPickerHidden ? undefined : (
+		<ToolPicker selection={selection} onSelect={onSelect} />
+	);
 
 	function renderUnit(unit: EcuUnit) {
 		const isLikely = getSupportState(catalog, unit, tool, mode) === "likely";
 		const badge = isLikely && <Badge tone="neutral" label={t("catalog.supportStates.likely")} />;
-		return <UnitRow unit={unit} detail={badge} />;
+		return <UnitRow unit={unit} badge={badge} />;
 	}
 
-	function renderStatus() {
-		if (supported.units.length === 0) {
-			const description = explainMissingUnits(t, supported, labels);
-			return <EmptyMessage icon={Wrench} title={t("library.noUnits")} description={description} />;
-		}
-		if (units === null) return <PreparingSearch />;
-		if (units.length > 0) return undefined;
-		const description = t("library.noMatchesHints.tool");
-		return <EmptyMessage icon={SearchX} title={t("common.noMatches")} description={description} />;
+	if (supported.units.length === 0) {
+		return (
+			<EmptyResults
+				icon={Wrench}
+				title={t("library.noUnits")}
+				description={explainMissingUnits(t, supported, labels)}
+				header={header}
+			/>
+		);
 	}
-
+	if (units === null) return <PreparingSearch />;
+	if (units.length === 0) return <NoMatches segment="tool" header={header} />;
+	const section = createSection(t, joinDetails([labels.tool, labels.mode]), units);
+	const detail = isLargeText ? section.detail : t("library.unitCount", { count: units.length });
 	return (
 		<GroupedList
 			key={queryText}
-			header={isPickerHidden ? undefined : <ToolPicker selection={selection} onSelect={onSelect} />}
-			footer={renderStatus()}
-			sections={[section]}
+			header={header}
+			sections={[{ ...section, detail }]}
 			getItemKey={(unit) => unit.serial}
 			renderItem={renderUnit}
-			bottomInset={keyboardHeight}
 		/>
 	);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, use } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { formatVehicleName } from "@/components/catalog/describeVehicle";
 import { joinDetails } from "@/components/ui/joinDetails";
 import { Row } from "@/components/ui/Row";
@@ -8,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import type { EcuUnit } from "@/domain/catalog/types";
 import { explainMatch } from "@/domain/search/explainMatch";
 import { useCatalog } from "@/stores/CatalogContext";
+import { spacing } from "@/theme/layout";
 import { SearchContext } from "../SearchContext";
 import { HighlightedParts } from "./HighlightedParts";
 import { HighlightedSerial } from "./HighlightedSerial";
@@ -16,16 +18,20 @@ type UnitRowProps = {
 	unit: EcuUnit;
 	/** Defaults to the family and the vehicle and OEM number that the search matches. */
 	subtitle?: string;
-	detail?: ReactNode;
+	badge?: ReactNode;
 };
 
-export function UnitRow({ unit, subtitle, detail }: UnitRowProps) {
+export function UnitRow({ unit, subtitle, badge }: UnitRowProps) {
 	const navigation = useNavigation();
 	return (
 		<Row
-			title={<HighlightedSerial serial={unit.serial} />}
+			title={
+				<View style={styles.title}>
+					<HighlightedSerial serial={unit.serial} />
+					{badge}
+				</View>
+			}
 			subtitle={subtitle ?? <UnitSummary unit={unit} />}
-			detail={detail}
 			onPress={() => navigation.navigate("Result", { source: "library", serial: unit.serial })}
 		/>
 	);
@@ -44,7 +50,17 @@ function UnitSummary({ unit }: { unit: EcuUnit }) {
 			)}
 			<HighlightedParts parts={highlighter.splitName(joinDetails([typeName, vehicleName]))} />
 			{otherVehicleCount > 0 &&
-				` · ${t("library.otherVehicles", { vehicleCount: otherVehicleCount })}`}
+				` ${t("library.otherVehicles", { vehicleCount: otherVehicleCount })}`}
 		</Text>
 	);
 }
+
+const styles = StyleSheet.create({
+	title: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		gap: spacing.xxs,
+	},
+});

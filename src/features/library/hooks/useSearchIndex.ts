@@ -2,6 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { buildSearchIndexInSteps, type SearchIndex } from "@/domain/search/searchIndex";
 import { useCatalog } from "@/stores/CatalogContext";
+import { runInSlices } from "@/stores/runInSlices";
 
 /** Half a frame at 60 Hz, which leaves the other half for input and rendering. */
 const SLICE_DURATION_MS = 8;
@@ -18,15 +19,13 @@ export function useSearchIndex(): SearchIndex | null {
 
 	useEffect(() => {
 		if (!isFocused || index !== null) return;
-		function runSlice() {
+		return runInSlices(() => {
 			const deadline = performance.now() + SLICE_DURATION_MS;
 			let step = steps.next();
 			while (!step.done && performance.now() < deadline) step = steps.next();
 			if (step.done) setIndex(step.value);
-			else timeoutId = setTimeout(runSlice);
-		}
-		let timeoutId = setTimeout(runSlice);
-		return () => clearTimeout(timeoutId);
+			return !step.done;
+		});
 	}, [isFocused, index, steps]);
 
 	return index;

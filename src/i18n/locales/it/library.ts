@@ -2,7 +2,7 @@ import type { en } from "../en";
 
 export const library: typeof en.library = {
 	browseBy: "Sfoglia per",
-	segments: { ecu: "ECU", vehicle: "Veicolo", tool: "Strumento" },
+	segments: { ecu: "ECU", vehicle: "Veicolo", tool: "Tool" },
 	placeholders: {
 		ecu: "Codice o famiglia",
 		vehicle: "Marca, modello o motore",
