@@ -24,6 +24,18 @@ it("stores, reads and removes a string", () => {
 	expect(storage.getString("settings")).toBeUndefined();
 });
 
+it("erases removed values with a temporary value of at least one memory page", () => {
+	const { storage } = createDeviceServices();
+	storage.setString("settings", "{}");
+	const instance = createMMKV.mock.results.at(-1).value;
+	const setValue = jest.spyOn(instance, "set");
+
+	storage.eraseRemovedValues();
+
+	expect(setValue).toHaveBeenCalledWith(expect.any(String), expect.stringMatching(/^ {16384,}$/));
+	expect(instance.getAllKeys()).toEqual(["settings"]);
+});
+
 it("throws from the storage call when MMKV cannot open, and tries again on the next", () => {
 	createMMKV.mockImplementationOnce(() => {
 		throw new Error("No space left on device");
