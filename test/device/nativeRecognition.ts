@@ -10,6 +10,8 @@ import type {
 export type Scene = {
 	lines?: string[];
 	textOffset?: number;
+	/** When set, any other `orientation` argument reads nothing, as on iOS. */
+	legibleOrientation?: string;
 	barcodes?: Pick<Barcode, "format" | "rawValue" | "boundingBox">[];
 	luma?: number;
 	frameHeight?: number;
@@ -69,7 +71,8 @@ export class FakeTextRecognizer implements Pick<TextRecognizer, "configure" | "s
 		const frame = framesByPointer.get(pointer);
 		if (frame === undefined) throw new Error(`pointer ${pointer} has been released`);
 		this.orientationArguments.push(orientation);
-		this.runningScene ??= frame.scene;
+		const { legibleOrientation = orientation } = frame.scene;
+		this.runningScene ??= orientation === legibleOrientation ? frame.scene : {};
 		return this.lastResult;
 	}
 

@@ -8,6 +8,7 @@ import {
 } from "@test/device/renderCameraPreview";
 import { act } from "@testing-library/react-native";
 import { MAX_CONSECUTIVE_ERROR_COUNT } from "./createFrameWorklet";
+import { STEP_DURATION_MS } from "./orientationSearch";
 
 const FIRST_LABEL = { lines: ["BOSCH", "0 281 012 345"] };
 const SECOND_LABEL = { lines: ["BOSCH", "0 261 S04 390"] };
@@ -156,6 +157,7 @@ describe.each([
 	});
 
 	it("fails once when recognition throws on every frame", async () => {
+		jest.spyOn(console, "warn").mockImplementationOnce(() => {});
 		const preview = await renderCameraPreview();
 		native.barcodeScanner.error = new Error("ML Kit error");
 		await deliverFrames({}, MAX_CONSECUTIVE_ERROR_COUNT + 5);
@@ -190,5 +192,25 @@ it.each([
 
 		expect(native.frameOutputs).toMatchObject([{ pixelFormat }]);
 		expect([...new Set(native.textRecognizers.at(-1).orientationArguments)]).toEqual(orientations);
+	},
+);
+
+it.each(["up", "landscapeRight"])(
+	"on ios, returns to the orientation %s when its result arrives in the next step",
+	async (legibleOrientation) => {
+		resetNativeState("ios");
+		const preview = await renderCameraPreview({ mode: "text" });
+		const { orientationArguments } = native.textRecognizers.at(-1);
+		await deliverFrames({ lines: ["DIESEL"] }, 3);
+		// "portrait" follows the first step, which is longer than the others.
+		for (const orientation of ["portrait", legibleOrientation]) {
+			while (orientationArguments.at(-1) !== orientation) await deliverFrames({}, 1);
+		}
+		const label = { ...FIRST_LABEL, legibleOrientation };
+
+		for (let index = 0; index <= STEP_DURATION_MS / FRAME_INTERVAL_MS; index++) processFrame(label);
+		await deliverFrames(label, 7);
+
+		expect(preview.getEmitted("texts").slice(-3)).toEqual(Array(3).fill(FIRST_LABEL.lines));
 	},
 );

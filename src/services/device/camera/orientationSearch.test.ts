@@ -43,6 +43,16 @@ it.each(["BOSCH", "0 281 012 345", "261S04390"])("holds the step that reads %s",
 	expect(getOrientationHint(search)).toBe("landscapeRight");
 });
 
+it.each([
+	["returns to the previous step", "its only label text came first", [["BOSCH"]], "up"],
+	["holds a step", "it read label text twice", [["BOSCH"], ["BOSCH"]], "landscapeRight"],
+	["holds a step", "its label text came second", [MISREAD_LINES, ["BOSCH"]], "landscapeRight"],
+])("%s after an empty result when %s", (_behavior, _condition, results, expectedHint) => {
+	const search = createUpsideDownSearch();
+	for (const lines of [...results, []]) advanceOrientationSearch(search, lines, 1600);
+	expect(getOrientationHint(search)).toBe(expectedHint);
+});
+
 it("drops other text of a rotated step", () => {
 	expect(advanceOrientationSearch(createUpsideDownSearch(), MISREAD_LINES, 1600)).toBeNull();
 });

@@ -7,25 +7,49 @@ const UPSIDE_DOWN = "landscapeRight";
 const TURNED_LEFT = "portrait";
 const TURNED_RIGHT = "portraitUpsideDown";
 
-/** Every second step is upright, so an upright label waits one step at most. */
+/** Every second step is upright, because most labels are. */
 const SEARCH_STEPS = [UPRIGHT, UPSIDE_DOWN, UPRIGHT, TURNED_LEFT, UPRIGHT, TURNED_RIGHT];
 
 export const STEP_DURATION_MS = 400;
 /** The duration of the first step, and of any step since it last read label text. */
 export const HOLD_DURATION_MS = 1500;
+/** The duration of a step that the search returns to: the running job, then one of its own. */
+const RETRY_DURATION_MS = 2 * STEP_DURATION_MS;
 
 /** The maker's name or the start of a serial. A wrong orientation rarely gives either. */
 const LABEL_TEXT_PATTERN = /bosch|2[68][01]\W?[\ds]\d\d/i;
 
-export type OrientationSearch = { stepIndex: number; stepEndsAtMs: number | null };
+export type OrientationSearch = {
+	stepIndex: number;
+	/** null before the first frame. */
+	stepEndsAtMs: number | null;
+	/** True until this step's first text, which may come from a job with the previous hint. */
+	isEarlierJobPossible: boolean;
+	/** True when that first text was label text. The next result shows which hint read it. */
+	isHoldUnconfirmed: boolean;
+};
 
 export function createOrientationSearch(): OrientationSearch {
-	return { stepIndex: 0, stepEndsAtMs: null };
+	return {
+		stepIndex: 0,
+		stepEndsAtMs: null,
+		isEarlierJobPossible: false,
+		isHoldUnconfirmed: false,
+	};
 }
 
 export function getOrientationHint(search: OrientationSearch): string {
 	"worklet";
 	return SEARCH_STEPS[search.stepIndex] ?? UPRIGHT;
+}
+
+function changeStep(search: OrientationSearch, direction: 1 | -1, stepEndsAtMs: number): void {
+	"worklet";
+	search.stepIndex = (search.stepIndex + direction + SEARCH_STEPS.length) % SEARCH_STEPS.length;
+	search.stepEndsAtMs = stepEndsAtMs;
+	// After a step back, the running job has a hint that has just failed to read the label.
+	search.isEarlierJobPossible = direction === 1;
+	search.isHoldUnconfirmed = false;
 }
 
 /**
@@ -38,13 +62,20 @@ export function advanceOrientationSearch(
 	nowMs: number,
 ): string[] | null {
 	"worklet";
-	const isUpright = getOrientationHint(search) === UPRIGHT;
-	const hasLabelText = lines?.some((line) => LABEL_TEXT_PATTERN.test(line));
-	if (hasLabelText || search.stepEndsAtMs === null) {
+	if (lines?.some((line) => LABEL_TEXT_PATTERN.test(line))) {
 		search.stepEndsAtMs = nowMs + HOLD_DURATION_MS;
-	} else if (nowMs >= search.stepEndsAtMs) {
-		search.stepIndex = (search.stepIndex + 1) % SEARCH_STEPS.length;
-		search.stepEndsAtMs = nowMs + STEP_DURATION_MS;
+		search.isHoldUnconfirmed = search.isEarlierJobPossible;
+		search.isEarlierJobPossible = false;
+		return lines;
 	}
-	return isUpright || hasLabelText ? lines : null;
+
+	const isUpright = getOrientationHint(search) === UPRIGHT;
+	search.stepEndsAtMs ??= nowMs + HOLD_DURATION_MS;
+	if (lines !== null && lines.length > 0) search.isEarlierJobPossible = false;
+	if (lines !== null && search.isHoldUnconfirmed) {
+		changeStep(search, -1, nowMs + RETRY_DURATION_MS);
+	} else if (nowMs >= search.stepEndsAtMs) {
+		changeStep(search, 1, nowMs + STEP_DURATION_MS);
+	}
+	return isUpright ? lines : null;
 }
