@@ -20,6 +20,7 @@ function createNativeState(platform: "android" | "ios") {
 		barcodeScanner: new FakeBarcodeScanner(),
 		textRecognizers: [] as FakeTextRecognizer[],
 		frameOutputs: [] as FrameOutputOptions[],
+		recognizerError: undefined as Error | undefined,
 		keepAwakeCount: 0,
 		runtime: new WorkletRuntime(),
 		onFrame: undefined as FrameCallback | undefined,
@@ -33,12 +34,17 @@ export function resetNativeState(platform: "android" | "ios"): void {
 	Object.assign(native, createNativeState(platform));
 }
 
+/** The native factory returns new objects on each call. */
+function copyDevices() {
+	return native.devices.map((device) => ({ ...device }));
+}
+
 const deviceFactory = {
 	get cameraDevices() {
-		return native.devices;
+		return copyDevices();
 	},
 	getDefaultCamera: (position: string) =>
-		native.devices.find((device) => device.position === position),
+		copyDevices().find((device) => device.position === position),
 	addOnCameraDevicesChangedListener: () => ({ remove: () => {} }),
 };
 
@@ -75,6 +81,7 @@ function createHybridObject(name: string): unknown {
 		case "BarcodeScannerFactory":
 			return { createBarcodeScanner: () => native.barcodeScanner };
 		case "TextRecognizer":
+			if (native.recognizerError) throw native.recognizerError;
 			native.textRecognizers.push(new FakeTextRecognizer());
 			return native.textRecognizers.at(-1);
 		default:

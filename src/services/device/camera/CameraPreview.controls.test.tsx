@@ -82,7 +82,11 @@ describe("lenses", () => {
 describe("lifecycle", () => {
 	const error = new Error("The camera is disabled");
 
-	beforeEach(() => resetNativeState("android"));
+	beforeEach(() => {
+		resetNativeState("android");
+		jest.spyOn(console, "warn").mockImplementation();
+	});
+	afterEach(() => console.warn.mockRestore());
 
 	it("reports no start for a camera that opens without delivering a frame", async () => {
 		const preview = await renderCameraPreview();
@@ -103,6 +107,20 @@ describe("lifecycle", () => {
 		native.session.configureError = error;
 		const preview = await renderCameraPreview();
 		expect(preview.onFailure).toHaveBeenCalledWith(error);
+	});
+
+	it("logs the cause of a failure", async () => {
+		native.session.configureError = error;
+		await renderCameraPreview();
+		expect(console.warn).toHaveBeenCalledWith("Camera failure:", error);
+	});
+
+	it("fails without throwing when a native object cannot be created", async () => {
+		// React logs each error that a boundary catches.
+		jest.spyOn(console, "error").mockImplementationOnce(() => {});
+		native.recognizerError = error;
+		const preview = await renderCameraPreview();
+		expect(preview.onFailure.mock.calls).toEqual([[error]]);
 	});
 
 	it.each([

@@ -2,12 +2,27 @@ import { useKeepAwake } from "expo-keep-awake";
 import { StyleSheet } from "react-native";
 import { Camera, useCameraDevice, useCameraDevices } from "react-native-vision-camera";
 import type { CameraPreviewProps } from "@/services/frameSource";
+import { CameraErrorBoundary } from "./CameraErrorBoundary";
 import { findLensSources, type LensSource } from "./lenses";
-import { useCameraControls } from "./useCameraControls";
 import { useCameraRun } from "./useCameraRun";
+import { useNativeControls } from "./useNativeControls";
 import { useRecognitionOutput } from "./useRecognitionOutput";
 
 export function CameraPreview(props: CameraPreviewProps) {
+	function reportFailure(error: Error) {
+		// The screen shows no cause, so the system log is the only record of it.
+		console.warn("Camera failure:", error);
+		props.onFailure(error);
+	}
+
+	return (
+		<CameraErrorBoundary onError={reportFailure}>
+			<SelectedLensPreview {...props} onFailure={reportFailure} />
+		</CameraErrorBoundary>
+	);
+}
+
+function SelectedLensPreview(props: CameraPreviewProps) {
 	const wideDevice = useCameraDevice("back");
 	const devices = useCameraDevices();
 	const source = findLensSources(wideDevice, devices).find(({ lens }) => lens === props.lens);
@@ -18,7 +33,7 @@ export function CameraPreview(props: CameraPreviewProps) {
 function LensPreview(props: CameraPreviewProps & { source: LensSource }) {
 	const { source, isActive, isTorchOn, exposureEv, onFailure } = props;
 	const { run, restartRun } = useCameraRun(isActive, source);
-	const cameraRef = useCameraControls(run, isTorchOn, exposureEv);
+	const cameraRef = useNativeControls(run, isTorchOn, exposureEv);
 	const frameOutput = useRecognitionOutput(run, props);
 
 	function handleError(error: Error) {

@@ -12,7 +12,10 @@ import { useRecognitionOptions } from "./useRecognitionOptions";
  */
 const TARGET_RESOLUTION = { width: 1200, height: 1600 };
 
-/** Returns the camera output that recognizes frames during `run` and reports them to `props`. */
+/**
+ * Returns the camera output that recognizes frames during `run` and reports them to `props`. A new
+ * run, mode or region starts a new recognition session, which emits nothing of the previous one.
+ */
 export function useRecognitionOutput(
 	run: CameraRun | null,
 	props: CameraPreviewProps,

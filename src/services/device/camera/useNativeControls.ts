@@ -9,7 +9,7 @@ import type { CameraRun } from "./useCameraRun";
  * because Android resets them when the camera closes. The Camera's own props for them would send
  * a rejection to `onError`, where it cannot be told from a failure.
  */
-export function useCameraControls(
+export function useNativeControls(
 	run: CameraRun | null,
 	isTorchOn: boolean,
 	exposureEv: number,
