@@ -9,7 +9,7 @@ import type {
 import { type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
 import { findConflict, type LabelEvidence, matchEvidence } from "./labelEvidence";
 import { findCompletionUnits, findNearMissUnits, findUnits } from "./nearMiss";
-import { rankCandidates } from "./rankCandidates";
+import { compareEvidenceMatches, rankCandidates } from "./rankCandidates";
 
 /** The end of the lookup order: Family only, else Not found. */
 export function lookupFamily(
@@ -20,13 +20,16 @@ export function lookupFamily(
 }
 
 /** Suggests `units` and the units of the label's OEM number, or continues the lookup order. */
-function suggestUnits(
+export function suggestUnits(
 	units: readonly EcuUnit[],
 	reason: SuggestionReason,
 	reading: Reading,
 	evidence: LabelEvidence,
 ): ScanOutcome {
 	const candidates = rankCandidates([...units, ...evidence.oemUnits], reading, evidence);
+	// By edit count alone, the contradicted unit would come first.
+	if (reason === "oemConflict" || reason === "familyConflict")
+		candidates.sort(compareEvidenceMatches);
 	const fallback = lookupFamily(reading, evidence);
 	if (candidates.length === 0) return fallback;
 	return { kind: "suggestions", reading, reason, candidates, fallback };

@@ -37,20 +37,24 @@ function compareOemMatches(left: Candidate, right: Candidate): number {
 	return Number(right.isOemMatch) - Number(left.isOemMatch);
 }
 
+/** Orders a matching OEM number first, then a matching family. */
+export function compareEvidenceMatches(left: Candidate, right: Candidate): number {
+	return compareOemMatches(left, right) || Number(right.isFamilyMatch) - Number(left.isFamilyMatch);
+}
+
 function compareCandidates(left: Candidate, right: Candidate, reading: ComparedReading): number {
 	return (
 		left.differingIndexes.length - right.differingIndexes.length ||
 		countConfidentEdits(left, reading) - countConfidentEdits(right, reading) ||
-		compareOemMatches(left, right) ||
-		Number(right.isFamilyMatch) - Number(left.isFamilyMatch) ||
+		compareEvidenceMatches(left, right) ||
 		sumMisreadingCosts(left, reading) - sumMisreadingCosts(right, reading) ||
 		(left.serial < right.serial ? -1 : 1)
 	);
 }
 
 /**
- * Returns up to MAX_CANDIDATE_COUNT of `units`, best first, without those that contradict the
- * label's family. Closer serials never displace a unit that carries the label's OEM number.
+ * Returns up to MAX_CANDIDATE_COUNT of `units`, best first, without those that the label's family
+ * rules out. Closer serials never displace a unit that carries the label's OEM number.
  */
 export function rankCandidates(
 	units: readonly EcuUnit[],

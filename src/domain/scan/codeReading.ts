@@ -9,7 +9,7 @@ export type CodeText = Pick<Reading, "source" | "rawText">;
  * tracking codes are long digit runs, which contain an ECU prefix by chance.
  */
 const PAYLOAD_SERIAL_PATTERN =
-	/(?:^|\D)(0[ .-]?2[68][01][ .-]?[\dS]\d\d[ .-]?\d{3}|0261S1\d\d[\dA-Z]{2})(?!\d)/gi;
+	/(?:^|\D)(0[ .-]?2[68][01][ .-]?[\dS]\d\d[ .-]?\d{3}|0261S[1-9]\d\d[\dA-Z]{2})(?!\d)/gi;
 
 export function getCodeText({ format, value }: DetectedCode, focusIndex = 0): CodeText {
 	return {

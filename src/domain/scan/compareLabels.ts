@@ -1,6 +1,5 @@
 import { findDifferingIndexes, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
-import { listVotes, type Observation } from "./observation";
-import { isCompleteVote } from "./serialVote";
+import type { Observation } from "./observation";
 
 export type LabelComparison = "same" | "different" | "unknown";
 
@@ -12,7 +11,8 @@ const NGRAM_LENGTH = 5;
 const MIN_NGRAM_COUNT = 10;
 /** Frames of one label mostly share over 60% of their n-grams, and labels of one make under 20%. */
 const MIN_SHARED_NGRAM_RATIO = 0.2;
-const MIN_SHARED_NGRAM_RATIO_WITH_OTHER_SERIAL = 0.5;
+/** The ratio that outweighs a different serial or family. */
+const MIN_SHARED_NGRAM_RATIO_WITH_OTHER_FACT = 0.5;
 
 /** Returns true when two complete or partial serials may be readings of the same label. */
 export function areSimilarSerials(left: Serial, right: Serial): boolean {
@@ -44,6 +44,14 @@ function getSharedNgramRatio(
 	return ngrams.filter((ngram) => knownDigits.includes(ngram)).length / ngrams.length;
 }
 
+function areSimilarFamilyIds(left: string, right: string): boolean {
+	return left.startsWith(right) || right.startsWith(left);
+}
+
+function listSerials({ vote, codeReading }: Observation): Serial[] {
+	return [vote?.serial, codeReading?.serial].filter((serial) => serial !== undefined);
+}
+
 function compareValues(
 	values: readonly string[],
 	knownValues: readonly string[],
@@ -63,20 +71,20 @@ export function compareLabels(
 	observation: Observation,
 	known: readonly Observation[],
 ): LabelComparison {
-	const { vote, familyIds } = observation;
-	const knownSerials = listVotes(known).map(({ serial }) => serial);
-	if (vote && isCompleteVote(vote) && knownSerials.includes(vote.serial)) return "same";
+	const serials = listSerials(observation);
+	const knownSerials = known.flatMap(listSerials);
+	const completeSerials = serials.filter((serial) => !serial.includes(UNREAD_CHARACTER));
+	if (compareValues(completeSerials, knownSerials) === "same") return "same";
 
-	const bySerial = compareValues(vote ? [vote.serial] : [], knownSerials, areSimilarSerials);
+	const bySerial = compareValues(serials, knownSerials, areSimilarSerials);
+	const knownFamilyIds = known.flatMap((each) => each.familyIds);
+	const byFamily = compareValues(observation.familyIds, knownFamilyIds, areSimilarFamilyIds);
+	const hasOtherFact = bySerial === "different" || byFamily === "different";
 	const sharedRatio = getSharedNgramRatio(observation, known);
 	if (sharedRatio !== null) {
-		const minRatio =
-			bySerial === "different" ? MIN_SHARED_NGRAM_RATIO_WITH_OTHER_SERIAL : MIN_SHARED_NGRAM_RATIO;
+		const minRatio = hasOtherFact ? MIN_SHARED_NGRAM_RATIO_WITH_OTHER_FACT : MIN_SHARED_NGRAM_RATIO;
 		return sharedRatio >= minRatio ? "same" : "different";
 	}
-	if (bySerial !== "unknown") return bySerial;
-	return compareValues(
-		familyIds,
-		known.flatMap((each) => each.familyIds),
-	);
+	if (hasOtherFact) return "different";
+	return bySerial === "unknown" ? byFamily : bySerial;
 }

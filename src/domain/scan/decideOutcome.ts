@@ -1,6 +1,6 @@
 import type { Catalog, EcuUnit } from "@/domain/catalog/types";
 import { findConflict, type LabelEvidence, NO_EVIDENCE } from "@/domain/lookup/labelEvidence";
-import { lookupSerial, lookupUnsettledReading } from "@/domain/lookup/lookupSerial";
+import { lookupSerial, lookupUnsettledReading, suggestUnits } from "@/domain/lookup/lookupSerial";
 import { findUnits } from "@/domain/lookup/nearMiss";
 import { findDifferingIndexes } from "@/domain/serial/serial";
 import { collectEvidence, isBoschEcu, selectObservationsSince } from "./collectEvidence";
@@ -11,13 +11,15 @@ import {
 	createUnsettledReading,
 } from "./labelReading";
 import { hasTimedOut, type TrackedLabel } from "./labelTracking";
-import { listVotes, type Observation } from "./observation";
+import { findCodeReading, hasCompetingSerials, listVotes, type Observation } from "./observation";
 import { findRivalSerials, isConclusive, isFullyLegible } from "./readingChecks";
-import type { ScanMode, ScanOutcome } from "./types";
+import type { ScanMode, ScanOutcome, SerialReading } from "./types";
 import { countFullReads, fuseVotes, isStable, listWins, tallyVotes } from "./voteFusion";
 
 type Observations = readonly Observation[];
 
+/** The observations, with the first decode, after which a code that is not on file opens. */
+const CODE_OBSERVATION_COUNT = 4;
 /** Fewer votes than this do not justify a Not found result. */
 const MIN_NOT_FOUND_WIN_COUNT = 2;
 
@@ -28,16 +30,17 @@ export function decideOutcome(
 	label: TrackedLabel,
 ): ScanOutcome | null {
 	const { observations, pendingObservations } = label;
-	const codeOutcome = decideByCode(catalog, [...observations, ...pendingObservations]);
-	if (codeOutcome) return codeOutcome;
+	const isLabelChanging = pendingObservations.length > 0;
+	const latestObservations = isLabelChanging ? pendingObservations : observations;
+	const codeReading = findCodeReading(latestObservations);
+	if (codeReading) return decideByCode(catalog, mode, latestObservations, codeReading);
 
 	const isAwaitingCodeScan = mode === "auto" && !label.hasCodeScan;
-	const isLabelChanging = pendingObservations.length > 0;
 	if (isAwaitingCodeScan || isLabelChanging || !isBoschEcu(observations)) return null;
 
 	const isTimedOut = hasTimedOut(observations);
-	const twoLabels = observations.findLast(({ competingSerials }) => competingSerials.length > 0);
-	if (twoLabels) return isTimedOut ? suggestCompetingSerials(catalog, twoLabels) : null;
+	const competing = observations.findLast(hasCompetingSerials);
+	if (competing) return isTimedOut ? suggestCompetingSerials(catalog, competing) : null;
 
 	return (
 		decideByOemNumber(catalog, observations, collectEvidence(catalog, observations)) ??
@@ -46,12 +49,17 @@ export function decideOutcome(
 	);
 }
 
-function decideByCode(catalog: Catalog, observations: Observations): ScanOutcome | null {
-	const latest = observations.at(-1);
-	if (!latest?.codeReading || latest.competingSerials.length > 0) return null;
-	const ownObservations = selectObservationsSince(observations, latest.codeReading.serial);
-	// A code does not wait for a second OCR result.
-	return lookupSerial(catalog, latest.codeReading, collectEvidence(catalog, ownObservations, 1));
+/** A decoded serial is certain. If it is not on file, OCR gets a moment to read the family. */
+function decideByCode(
+	catalog: Catalog,
+	mode: ScanMode,
+	observations: Observations,
+	reading: SerialReading,
+): ScanOutcome | null {
+	const ownObservations = selectObservationsSince(observations, reading.serial);
+	const outcome = lookupSerial(catalog, reading, collectEvidence(catalog, ownObservations));
+	const isAwaitingText = mode === "auto" && ownObservations.length < CODE_OBSERVATION_COUNT;
+	return outcome.kind !== "exact" && isAwaitingText ? null : outcome;
 }
 
 /** Settles on the one unit that both the OEM number and some frame's serial name. */
@@ -71,7 +79,7 @@ function decideByOemNumber(
 	return outcome.kind === "exact" ? outcome : null;
 }
 
-/** Settles on a stable vote. The less the label's other facts confirm it, the more it must prove. */
+/** Settles on a stable vote. One that the label's other facts do not confirm gets more checks. */
 function decideByVote(
 	catalog: Catalog,
 	observations: Observations,
@@ -92,13 +100,18 @@ function decideByVote(
 
 /** Opens the best that the evidence supports. */
 function decideAtTimeout(catalog: Catalog, observations: Observations): ScanOutcome | null {
-	const evidence = collectEvidence(catalog, observations);
 	// An OEM number that was read only once may confirm a reading. It suggests no unit by itself.
 	const { oemUnits } = collectEvidence(catalog, observations, 1);
-	const confirmedOutcome = decideByOemNumber(catalog, observations, { ...evidence, oemUnits });
+	const { familyId } = collectEvidence(catalog, observations);
+	const confirmedOutcome = decideByOemNumber(catalog, observations, { oemUnits, familyId });
 	if (confirmedOutcome) return confirmedOutcome;
 
 	const tally = fuseVotes(observations);
+	const hasRepeatedRead = tally !== null && countFullReads(tally) > 1;
+	const evidence = collectEvidence(
+		catalog,
+		hasRepeatedRead ? selectObservationsSince(observations, tally.serial) : observations,
+	);
 	const votedSerials = tally?.votes.map((vote) => vote.serial) ?? [];
 	const reading = tally
 		? createUnsettledReading(tally, observations)
@@ -110,6 +123,6 @@ function decideAtTimeout(catalog: Catalog, observations: Observations): ScanOutc
 
 /** Offers the units of two labels in one frame. The frame's other facts could belong to either. */
 function suggestCompetingSerials(catalog: Catalog, observation: Observation): ScanOutcome {
-	const reading = createCompetingReading(observation);
-	return lookupUnsettledReading(catalog, reading, observation.competingSerials, NO_EVIDENCE);
+	const units = findUnits(catalog, observation.competingSerials);
+	return suggestUnits(units, "splitVote", createCompetingReading(observation), NO_EVIDENCE);
 }

@@ -29,8 +29,9 @@ function hasCertainReading(outcome: ScanOutcome): boolean {
 
 function isSameLabel(catalog: Catalog, left: ScanOutcome, right: ScanOutcome): boolean {
 	if (left.reading.serial !== null && right.reading.serial !== null) {
-		// Two certain readings that differ are two labels, however similar they are.
-		return hasCertainReading(left) && hasCertainReading(right)
+		// Two certain readings that differ are two labels, unless OCR misread a decoded serial.
+		const haveSameSource = left.reading.source === right.reading.source;
+		return haveSameSource && hasCertainReading(left) && hasCertainReading(right)
 			? left.reading.serial === right.reading.serial
 			: areSimilarSerials(left.reading.serial, right.reading.serial);
 	}

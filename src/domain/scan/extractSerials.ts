@@ -3,10 +3,15 @@ import type { DigitLine } from "./digitLine";
 import { hasOtherPartPrefix, repairPrefix } from "./repairPrefix";
 import { isCleanVote, type SerialVote } from "./serialVote";
 
-/** The 2 of "281", "261" or "280". The zero before it is no anchor, since OCR often drops it. */
-const ANCHOR_PATTERN = /2(?=.[017?])/g;
+/**
+ * The 2 of "281", "261" or "280", possibly misread. The zero before it is no anchor, since OCR
+ * often drops it. "201" is no anchor either: it starts years and Renault's "8201 012 345".
+ */
+const ANCHOR_PATTERN = /2(?=[345689?][017?])/g;
+/** A vote with more unread positions is little more than a prefix, which fits any label. */
+const MAX_UNREAD_COUNT = 3;
 /** Recent petrol serials end in letters ("0261S100DW"), which must not be taken for digits. */
-const LETTER_ENDING_PATTERN = /^0261S1\d\d(?![\dOISB]\d|\d[OISB]|[OI]{2})[\dA-Z]{2}$/;
+const LETTER_ENDING_PATTERN = /^0261S[1-9]\d\d(?![\dOISB]\d|\d[OISB]|[OI]{2})[\dA-Z]{2}$/;
 /** A build date and the software number after it imitate these serials: "10-28 1039S12257". */
 const SOFTWARE_NUMBER_PATTERN = /^028103[79?]/;
 
@@ -53,6 +58,8 @@ function createVote(head: string, continuation: string): SerialVote | null {
 	const prefix = repairPrefix(digits) ?? "";
 	const serial = prefix + literalSerial.slice(prefix.length);
 	if (!hasEcuPrefix(serial) || hasOtherPartPrefix(digits)) return null;
+	const unreadCount = [...serial].filter((character) => character === UNREAD_CHARACTER).length;
+	if (unreadCount > MAX_UNREAD_COUNT) return null;
 	return {
 		serial,
 		isRepaired: serial !== literalSerial || continuation !== "",
@@ -75,24 +82,26 @@ function isPlausibleVote(
 function restoreLetterEnding(vote: SerialVote, line: DigitLine, startIndex: number): SerialVote {
 	const endIndex = startIndex + SERIAL_LENGTH;
 	const serial = vote.serial.slice(0, -2) + line.text.slice(endIndex - 2, endIndex);
-	const hasLetterEnding =
-		line.wordBoundaries.includes(endIndex) && LETTER_ENDING_PATTERN.test(serial);
-	return hasLetterEnding ? { ...vote, serial } : vote;
+	const isWordEnd = line.wordBoundaries.includes(endIndex) || /\d/.test(line.text.charAt(endIndex));
+	return isWordEnd && LETTER_ENDING_PATTERN.test(serial) ? { ...vote, serial } : vote;
 }
 
 /** Returns every complete or partial ECU serial in the lines of one OCR result. */
 export function extractSerials(lines: readonly DigitLine[]): SerialVote[] {
 	const votes: SerialVote[] = [];
 	for (const [lineIndex, line] of lines.entries()) {
+		let previousEndIndex = -1;
 		for (const anchor of line.digits.matchAll(ANCHOR_PATTERN)) {
 			const startIndex = anchor.index - 1;
 			const head = readDigits(line, startIndex);
 			const isAtLineEnd = startIndex + head.length === line.digits.length;
 			const nextLines = isAtLineEnd ? lines.slice(lineIndex + 1, lineIndex + 3) : [];
 			const vote = createVote(head, readContinuation(nextLines, SERIAL_LENGTH - head.length));
-			if (vote && isPlausibleVote(vote, line, startIndex)) {
-				votes.push(restoreLetterEnding(vote, line, startIndex));
-			}
+			if (!vote || !isPlausibleVote(vote, line, startIndex)) continue;
+			// The last group of "0 281 012 281 810" does not start a second serial.
+			if (anchor.index < previousEndIndex) continue;
+			votes.push(restoreLetterEnding(vote, line, startIndex));
+			previousEndIndex = startIndex + SERIAL_LENGTH;
 		}
 	}
 	return votes;

@@ -7,7 +7,7 @@ export const LOW_LIGHT_OFF_FRAME_COUNT = 15;
 export const NO_BOSCH_LABEL_RECOGNITION_COUNT = 15;
 export const TURN_PHONE_RECOGNITION_COUNT = 50;
 /** Empty recognitions after which a hint about the previous content of the box ends. */
-const HINT_EXPIRY_RECOGNITION_COUNT = 8;
+const HINT_EXPIRY_RECOGNITION_COUNT = 15;
 
 /** OCR returns only stray characters for sideways text. */
 const LEGIBLE_TEXT_PATTERN = /[A-Za-z\d]{5}/;

@@ -1,5 +1,11 @@
 import { compareLabels } from "./compareLabels";
-import { hasEcuFact, listRecognitions, listVotes, type Observation } from "./observation";
+import {
+	hasCompetingSerials,
+	hasEcuFact,
+	listRecognitions,
+	listVotes,
+	type Observation,
+} from "./observation";
 import { isCompleteVote } from "./serialVote";
 import { MIN_WIN_COUNT } from "./voteFusion";
 
@@ -37,7 +43,7 @@ export function createTrackedLabel(observations: readonly Observation[] = []): T
 
 /** The facts of a frame with two labels belong to neither, so they go when one label leaves. */
 function dropSecondLabel(observations: readonly Observation[]): readonly Observation[] {
-	const lastIndex = observations.findLastIndex((each) => each.competingSerials.length > 0);
+	const lastIndex = observations.findLastIndex(hasCompetingSerials);
 	const later = observations.slice(lastIndex + 1);
 	return listRecognitions(later).length >= SECOND_LABEL_GONE_RECOGNITION_COUNT
 		? later

@@ -101,3 +101,13 @@ export function listRecognitions(observations: readonly Observation[]): Observat
 export function listVotes(observations: readonly Observation[]): SerialVote[] {
 	return observations.map((observation) => observation.vote).filter((vote) => vote !== null);
 }
+
+export function hasCompetingSerials(observation: Observation): boolean {
+	return observation.competingSerials.length > 0;
+}
+
+/** Returns the serial that was decoded last, or null if codes of two labels are in the box. */
+export function findCodeReading(observations: readonly Observation[]): SerialReading | null {
+	const decodes = observations.filter((observation) => observation.codeReading !== null);
+	return decodes.some(hasCompetingSerials) ? null : (decodes.at(-1)?.codeReading ?? null);
+}

@@ -17,7 +17,7 @@ const OTHER_PART_PREFIXES = [
  */
 const REPAIRABLE_PREFIXES = [...DIESEL_PREFIXES, "026120", "0261S0", "0261S1", "0261S2"];
 
-/** The group after "281" or "261" implies its middle digit, so any misreading is repairable there. */
+/** The group after "281" or "261" implies its middle digit, which allows a rare misreading. */
 const REDUNDANT_INDEX = 2;
 const UNREAD_CHARACTER_COST = 3;
 /** Allows one uncommon misreading together with one zero read as 8. */

@@ -11,13 +11,13 @@ import {
 	trackLight,
 	trackSearch,
 } from "./hints";
+import { createTrackedLabel, type TrackedLabel, trackLabel } from "./labelTracking";
 import {
-	createTrackedLabel,
-	LABEL_GONE_RECOGNITION_COUNT,
-	type TrackedLabel,
-	trackLabel,
-} from "./labelTracking";
-import { type Observation, observeFrame } from "./observation";
+	findCodeReading,
+	hasCompetingSerials,
+	type Observation,
+	observeFrame,
+} from "./observation";
 import type { LiveReading, ScanFrame, ScanMode, ScanOutcome } from "./types";
 import { fuseVotes, summarizeTally } from "./voteFusion";
 
@@ -38,6 +38,9 @@ export type ScanSession = {
 };
 
 type ScanOptions = { catalog: Catalog; mode: ScanMode; dismissedOutcome?: ScanOutcome | null };
+
+/** Recognitions without a label that end a dismissal. A restarted camera needs some to focus. */
+export const DISMISSAL_EXPIRY_RECOGNITION_COUNT = 20;
 
 const NO_READING = { serial: null, uncertainIndexes: [], confidence: 0 };
 
@@ -74,7 +77,7 @@ export function reduceFrame(session: ScanSession, frame: ScanFrame): ScanSession
 
 function updateLabel(session: ScanSession, observation: Observation): ScanSession {
 	const label = trackLabel(session.label, observation);
-	const isBoxEmpty = label.missCount >= LABEL_GONE_RECOGNITION_COUNT;
+	const isBoxEmpty = label.missCount >= DISMISSAL_EXPIRY_RECOGNITION_COUNT;
 	const isSameLabel = label.observations.some((each) => session.label.observations.includes(each));
 	return {
 		...session,
@@ -87,9 +90,8 @@ function updateLabel(session: ScanSession, observation: Observation): ScanSessio
 function updateLiveReading(session: ScanSession, observation: Observation): ScanSession {
 	const observations = isBoschEcu(session.label.observations) ? session.label.observations : [];
 	const tally = fuseVotes(observations);
-	const codeReading = observations.findLast((each) => each.codeReading)?.codeReading;
 	const { serial, uncertainIndexes, confidence } =
-		codeReading ?? (tally ? summarizeTally(tally) : NO_READING);
+		findCodeReading(observations) ?? (tally ? summarizeTally(tally) : NO_READING);
 	const { familyId, oemUnits } = collectEvidence(session.catalog, observations);
 	const hasProgress = serial !== null || familyId !== null || oemUnits.length > 0;
 	return {
@@ -113,9 +115,7 @@ function updateOutcome(session: ScanSession): ScanSession {
 
 function updateHint(session: ScanSession, frame: ScanFrame): ScanSession {
 	const light = trackLight(session.light, frame.lowLight);
-	const hasMultipleLabels = session.label.observations.some(
-		(each) => each.competingSerials.length > 0,
-	);
+	const hasMultipleLabels = session.label.observations.some(hasCompetingSerials);
 	const hint = selectHint(session.mode, light, session.search, hasMultipleLabels);
 	if (hint !== session.liveReading.hint) {
 		return { ...session, light, liveReading: { ...session.liveReading, hint } };

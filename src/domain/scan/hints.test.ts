@@ -1,0 +1,46 @@
+import { createCodeFrame, createFrameScanner, repeatFrame, repeatText } from "@test/scanFrames";
+import {
+	LOW_LIGHT_OFF_FRAME_COUNT,
+	LOW_LIGHT_ON_FRAME_COUNT,
+	NO_BOSCH_LABEL_RECOGNITION_COUNT,
+	TURN_PHONE_RECOGNITION_COUNT,
+} from "./hints";
+
+const getHint = (...frames) => createFrameScanner()(...frames).liveReading.hint;
+const repeatLight = (frameCount, lowLight) =>
+	repeatFrame(frameCount, { texts: null, codes: null, lowLight });
+
+it("ignores single dark frames", () => {
+	expect(
+		getHint(...Array(10).fill([...repeatLight(1, false), ...repeatLight(1, true)])),
+	).toBeNull();
+});
+
+it("keeps the low-light hint until the light has stayed good", () => {
+	const darkFrames = repeatLight(LOW_LIGHT_ON_FRAME_COUNT, true);
+	expect(getHint(darkFrames, repeatLight(LOW_LIGHT_OFF_FRAME_COUNT - 1, false))).toBe("lowLight");
+	expect(getHint(darkFrames, repeatLight(LOW_LIGHT_OFF_FRAME_COUNT, false))).toBeNull();
+});
+
+it.each([
+	["DELPHI", "28067269"],
+	["BOSCH", "0 265 231 732"],
+])("says that %s %s is no Bosch ECU label", (...lines) => {
+	expect(getHint(repeatText(NO_BOSCH_LABEL_RECOGNITION_COUNT - 1, ...lines))).toBeNull();
+	expect(getHint(repeatText(NO_BOSCH_LABEL_RECOGNITION_COUNT, ...lines))).toBe("noBoschLabel");
+});
+
+it("ends the hint when a serial appears or the box empties", () => {
+	expect(getHint(repeatText(30, "DELPHI"), repeatText(1, "0 281 012 345"))).toBeNull();
+	expect(getHint(repeatText(30, "DELPHI"), repeatText(20))).toBeNull();
+});
+
+it("suggests turning the phone when nothing is legible", () => {
+	expect(getHint(repeatText(TURN_PHONE_RECOGNITION_COUNT, "=", "w l"))).toBe("turnPhone");
+});
+
+it("suggests Auto for a code that identifies nothing, in Code only mode alone", () => {
+	const frame = createCodeFrame("065814090146140411230703");
+	expect(createFrameScanner({ mode: "code" })(frame).liveReading.hint).toBe("switchToAuto");
+	expect(getHint(frame)).toBeNull();
+});
