@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useEffect, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState, useSyncExternalStore } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -14,6 +14,7 @@ import { resolveLanguageTag } from "@/i18n/languages";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { ServicesContext, useServices } from "@/services/ServicesContext";
 import type { Services } from "@/services/services";
+import { subscribeToAppState } from "@/services/subscribeToAppState";
 import { CatalogContext } from "@/stores/CatalogContext";
 import { createStores } from "@/stores/createStores";
 import { StoresContext, useSettingsStore } from "@/stores/StoresContext";
@@ -50,10 +51,11 @@ function PreferencesProvider({ children }: { children: ReactNode }) {
 	const language = useSettingsStore((state) => state.settings.language);
 	const systemColorScheme = useColorScheme() === "dark" ? "dark" : "light";
 	const colorScheme = appearance === "system" ? systemColorScheme : appearance;
-	const i18n = useMemo(
-		() => createI18n(resolveLanguageTag(language, getLanguageTags())),
-		[language, getLanguageTags],
+	// Android does not restart the app when the system language changes.
+	const languageTag = useSyncExternalStore(subscribeToAppState, () =>
+		resolveLanguageTag(language, getLanguageTags()),
 	);
+	const i18n = useMemo(() => createI18n(languageTag), [languageTag]);
 	useEffect(() => setSystemAppearance(appearance), [appearance, setSystemAppearance]);
 
 	return (

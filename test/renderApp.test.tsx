@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { renderApp } from "./renderApp";
+import { getTab } from "./screenActions";
 
 describe("renderApp", () => {
 	it("resolves with the camera running in a measured guide box", async () => {
@@ -24,7 +25,7 @@ describe("renderApp", () => {
 		app.showLabel(["BOSCH", "0 281 012 345"]);
 
 		await app.restart();
-		fireEvent.press(screen.getByRole("tab", { name: "History" }));
+		fireEvent.press(getTab("History"));
 
 		expect(await screen.findByText("0 281 012 345")).toBeOnTheScreen();
 	});

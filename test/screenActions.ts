@@ -9,8 +9,13 @@ export function pressButton(name: string | RegExp) {
 	fireEvent.press(screen.getByRole("button", { name }));
 }
 
+/** Jest runs as iOS, where a tab has the role "button". */
+export function getTab(name: string) {
+	return screen.getByRole("button", { name });
+}
+
 export function openTab(name: string) {
-	fireEvent.press(screen.getByRole("tab", { name }));
+	fireEvent.press(getTab(name));
 }
 
 export function selectOption(name: string | RegExp) {

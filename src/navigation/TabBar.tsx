@@ -4,7 +4,7 @@ import LibraryBig from "lucide-react-native/icons/library-big";
 import ScanLine from "lucide-react-native/icons/scan-line";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Pressable } from "@/components/ui/Pressable";
 import { Text } from "@/components/ui/Text";
@@ -17,6 +17,9 @@ const TABS = [
 	{ name: "History", icon: History, labelKey: "common.tabs.history" },
 	{ name: "Settings", icon: Settings2, labelKey: "common.tabs.settings" },
 ] as const;
+
+/** React Native maps the "tab" role to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 	const { t } = useTranslation();
@@ -37,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 				return (
 					<Pressable
 						key={name}
-						role="tab"
+						role={TAB_ROLE}
 						aria-selected={isSelected}
 						aria-label={t(labelKey)}
 						onPress={() => navigation.navigate(name)}

@@ -7,11 +7,13 @@ export type TextProps = NativeTextProps & { variant?: TextVariant; color?: Color
 
 export function Text({ variant = "body", color = "textPrimary", style, ...props }: TextProps) {
 	const { colors } = useTheme();
-	const { maxScale, ...variantStyle } = textVariants[variant];
+	const { maxScale, lineHeight, ...variantStyle } = textVariants[variant];
+	// iOS does not shrink a lineHeight, so text that must fit one can drop to the minimum font size.
+	const lineHeightStyle = !props.adjustsFontSizeToFit && { lineHeight };
 	return (
 		<NativeText
 			maxFontSizeMultiplier={maxScale}
-			style={[variantStyle, { color: colors[color] }, style]}
+			style={[variantStyle, lineHeightStyle, { color: colors[color] }, style]}
 			{...props}
 		/>
 	);

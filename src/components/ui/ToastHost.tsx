@@ -59,8 +59,8 @@ function ToastContent({ toast }: { toast: Toast }) {
 
 	return (
 		<View style={[styles.toast, isError && styles.errorToast]}>
-			<Icon icon={isError ? CircleAlert : Check} size={18} color={contentColor} />
-			<Text role="alert" color={contentColor} style={styles.message}>
+			{!action && <Icon icon={isError ? CircleAlert : Check} size={18} color={contentColor} />}
+			<Text role="alert" variant="control" color={contentColor} style={styles.message}>
 				{t(messageKey)}
 			</Text>
 			{action && (

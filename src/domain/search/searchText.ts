@@ -1,8 +1,11 @@
+const ASCII_TEXT_PATTERN = /^[ -~]*$/;
 const COMBINING_MARK_PATTERN = /\p{M}/gu;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}]/gu;
 
 /** Removes case and accents: "Škoda" gives "skoda". The upper case step turns "ß" into "ss". */
 export function foldSearchText(text: string): string {
+	// Hermes on Android calls into Java for `normalize`.
+	if (ASCII_TEXT_PATTERN.test(text)) return text.toLowerCase();
 	return text.normalize("NFKD").toUpperCase().toLowerCase().replace(COMBINING_MARK_PATTERN, "");
 }
 

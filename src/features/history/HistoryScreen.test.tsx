@@ -4,6 +4,7 @@ import { renderApp } from "@test/renderApp";
 import {
 	dragHistoryRow,
 	getHistoryRows,
+	getTab,
 	openTab,
 	pressButton,
 	swipeHistoryRow,
@@ -223,7 +224,7 @@ describe("without records", () => {
 	it("leads to Scan", async () => {
 		await openHistory({ records: [] });
 		pressButton("Scan a label");
-		expect(screen.getByRole("tab", { name: "Scan" })).toBeSelected();
+		expect(getTab("Scan")).toBeSelected();
 	});
 });
 

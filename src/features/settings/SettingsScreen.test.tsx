@@ -13,7 +13,7 @@ async function pressControl(role, name) {
 
 async function openSettings(options = {}) {
 	const app = await renderApp(options);
-	await pressControl("tab", "Settings");
+	await pressControl("button", "Settings");
 	return app;
 }
 
@@ -36,7 +36,7 @@ describe("SettingsScreen", () => {
 	it("turns the vibration off", async () => {
 		const app = await openSettings();
 		await pressControl("switch", "Vibrate on match");
-		await pressControl("tab", "Scan");
+		await pressControl("button", "Scan");
 		app.showLabel(EXACT_LABEL);
 		expect(screen.getByText("Exact")).toBeOnTheScreen();
 		expect(app.deviceLog.hapticCount).toBe(0);
@@ -46,7 +46,7 @@ describe("SettingsScreen", () => {
 		await openSettings({ records: [createRecord({ note: "Golf" })] });
 		await pressControl("switch", "Keep history");
 		expect(screen.getByRole("switch", { name: "Keep history" })).not.toBeChecked();
-		await pressControl("tab", "History");
+		await pressControl("button", "History");
 		expect(screen.getByText("Golf")).toBeOnTheScreen();
 	});
 
@@ -65,7 +65,7 @@ describe("the lens picker", () => {
 		await pressControl("button", "Default lens, Wide");
 		await pressControl("radio", "Tele");
 		expect(screen.getByRole("button", { name: "Default lens, Tele" })).toBeOnTheScreen();
-		await pressControl("tab", "Scan");
+		await pressControl("button", "Scan");
 		expect(app.getPreviewProps().lens).toBe("tele");
 	});
 

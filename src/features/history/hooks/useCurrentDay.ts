@@ -1,8 +1,8 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { startOfDay } from "date-fns/startOfDay";
 import { useCallback, useState } from "react";
-import { AppState } from "react-native";
 import { useServices } from "@/services/ServicesContext";
+import { subscribeToAppState } from "@/services/subscribeToAppState";
 
 /** Polling also detects a change of the clock or the time zone, which a midnight timer misses. */
 export const DAY_POLL_INTERVAL_MS = 10_000;
@@ -17,10 +17,10 @@ export function useCurrentDay(): number {
 			const updateDay = () => setDayStartMs(startOfDay(getCurrentTime()).getTime());
 			updateDay();
 			const intervalId = setInterval(updateDay, DAY_POLL_INTERVAL_MS);
-			const subscription = AppState.addEventListener("change", updateDay);
+			const unsubscribe = subscribeToAppState(updateDay);
 			return () => {
 				clearInterval(intervalId);
-				subscription.remove();
+				unsubscribe();
 			};
 		}, [getCurrentTime]),
 	);

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { AppState } from "react-native";
+import { subscribeToAppState } from "@/services/subscribeToAppState";
 import { useHistoryStore } from "@/stores/StoresContext";
 
 /** Holds the typed note, and saves it on unmount and when the app leaves the foreground. */
@@ -18,9 +18,9 @@ export function useNoteDraft(recordId: string) {
 
 	const saveLatestDraft = useEffectEvent(saveDraft);
 	useEffect(() => {
-		const subscription = AppState.addEventListener("change", () => saveLatestDraft());
+		const unsubscribe = subscribeToAppState(() => saveLatestDraft());
 		return () => {
-			subscription.remove();
+			unsubscribe();
 			saveLatestDraft();
 		};
 	}, []);

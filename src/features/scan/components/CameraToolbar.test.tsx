@@ -1,7 +1,7 @@
 import { EXACT_LABEL } from "@test/labels";
 import { readStoredRecords } from "@test/readStoredRecords";
 import { renderApp } from "@test/renderApp";
-import { selectOption, setExposure, toggleSwitch } from "@test/screenActions";
+import { pressButton, selectOption, setExposure, toggleSwitch } from "@test/screenActions";
 import { screen } from "@testing-library/react-native";
 
 const WIDE_LENS = { lens: "wide", zoomFactor: 1, hasTorch: true, supportsExposure: true };
@@ -52,4 +52,16 @@ it("applies neither torch nor exposure to a lens that lacks them", async () => {
 	setExposure(1);
 	selectOption("Ultra-wide");
 	expect(app.getPreviewProps()).toMatchObject({ isTorchOn: false, exposureEv: 0 });
+});
+
+it.each([
+	["Brighter", 0, 0.5],
+	["Darker", 0, -0.5],
+	["Brighter", 2, 2],
+	["Darker", -2, -2],
+])("steps the exposure with %s from %s to %s EV", async (buttonName, initialEv, expectedEv) => {
+	const app = await renderApp();
+	setExposure(initialEv);
+	pressButton(buttonName);
+	expect(app.getPreviewProps().exposureEv).toBe(expectedEv);
 });

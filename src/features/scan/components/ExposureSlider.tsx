@@ -1,8 +1,10 @@
 import Slider from "@react-native-community/slider";
 import Sun from "lucide-react-native/icons/sun";
+import SunDim from "lucide-react-native/icons/sun-dim";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
+import { Pressable } from "@/components/ui/Pressable";
 import { Text } from "@/components/ui/Text";
 import { MAX_EXPOSURE_EV } from "@/domain/scan/camera";
 import { radii, sizes, spacing } from "@/theme/layout";
@@ -12,6 +14,7 @@ const EXPOSURE_STEP_EV = 0.5;
 
 type ExposureSliderProps = { exposureEv: number; onChange: (exposureEv: number) => void };
 
+/** The step buttons give full-size touch targets, which Android's slider does not have. */
 export function ExposureSlider({ exposureEv, onChange }: ExposureSliderProps) {
 	const { t } = useTranslation();
 	const { colors } = useTheme();
@@ -19,10 +22,17 @@ export function ExposureSlider({ exposureEv, onChange }: ExposureSliderProps) {
 	const valueText = t("scan.exposureValue", { sign: exposureEv > 0 ? "+" : "", exposureEv });
 	return (
 		<View style={styles.container}>
-			<Icon icon={Sun} size={18} color="cameraControlText" />
+			<Pressable
+				aria-label={t("scan.darker")}
+				onPress={() => onChange(Math.max(exposureEv - EXPOSURE_STEP_EV, -MAX_EXPOSURE_EV))}
+				style={styles.stepButton}
+			>
+				<Icon icon={SunDim} size={18} color="cameraControlText" />
+			</Pressable>
 			<Slider
-				aria-label={t("scan.exposure")}
-				aria-valuetext={valueText}
+				// Slider passes its props to a native view, which does not parse aria-* props.
+				accessibilityLabel={t("scan.exposure")}
+				accessibilityValue={{ text: valueText }}
 				// Slider treats a value of 0 as unset, so the range is shifted to start there.
 				minimumValue={0}
 				maximumValue={2 * MAX_EXPOSURE_EV}
@@ -35,7 +45,14 @@ export function ExposureSlider({ exposureEv, onChange }: ExposureSliderProps) {
 				thumbTintColor={colors.cameraButton}
 				style={styles.slider}
 			/>
-			<Text aria-hidden variant="monoSmall" color="cameraControlText">
+			<Pressable
+				aria-label={t("scan.brighter")}
+				onPress={() => onChange(Math.min(exposureEv + EXPOSURE_STEP_EV, MAX_EXPOSURE_EV))}
+				style={styles.stepButton}
+			>
+				<Icon icon={Sun} color="cameraControlText" />
+			</Pressable>
+			<Text variant="monoSmall" color="cameraControlText">
 				{/* Padded to one width, so that the track does not resize under the thumb. */}
 				{valueText.padStart("+0.0 EV".length, "\u00A0")}
 			</Text>
@@ -47,10 +64,15 @@ const themedStyles = createThemedStyles(({ colors }) => ({
 	container: {
 		flexDirection: "row",
 		alignItems: "center",
-		gap: spacing.sm,
-		paddingHorizontal: spacing.lg,
+		paddingRight: spacing.lg,
 		borderRadius: radii.full,
 		backgroundColor: colors.cameraControl,
+	},
+	stepButton: {
+		width: sizes.minTouchTarget,
+		height: sizes.minTouchTarget,
+		alignItems: "center",
+		justifyContent: "center",
 	},
 	slider: { flex: 1, height: sizes.minTouchTarget },
 }));

@@ -64,13 +64,7 @@ function StatusLine({ status, familyId }: { status: string; familyId?: string | 
 	return (
 		<View style={styles.line}>
 			<View style={styles.dot} />
-			<Text
-				variant="sectionLabel"
-				color="textSecondary"
-				numberOfLines={1}
-				adjustsFontSizeToFit
-				style={styles.status}
-			>
+			<Text variant="sectionLabel" color="textSecondary" numberOfLines={1} style={styles.status}>
 				{status}
 			</Text>
 			{familyId && <Text variant="sectionLabel">{familyId}</Text>}

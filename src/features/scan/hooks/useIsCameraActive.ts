@@ -1,11 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-
-function subscribeToAppState(onChange: () => void) {
-	const subscription = AppState.addEventListener("change", onChange);
-	return () => subscription.remove();
-}
+import { subscribeToAppState } from "@/services/subscribeToAppState";
 
 function isAppInForeground(): boolean {
 	return AppState.currentState !== "background";

@@ -16,6 +16,8 @@ export const scan: typeof en.scan = {
 	zoomFactor: "{{zoomFactor, number(maximumFractionDigits: 1)}}×",
 	torch: "Licht",
 	exposure: "Belichtung",
+	darker: "Dunkler",
+	brighter: "Heller",
 	exposureValue: "{{sign}}{{exposureEv, number(minimumFractionDigits: 1)}} EV",
 	confidence: "Sicherheit",
 	openAgain: "Erneut öffnen",

@@ -14,6 +14,8 @@ export const scan = {
 	zoomFactor: "{{zoomFactor, number(maximumFractionDigits: 1)}}×",
 	torch: "Torch",
 	exposure: "Exposure",
+	darker: "Darker",
+	brighter: "Brighter",
 	exposureValue: "{{sign}}{{exposureEv, number(minimumFractionDigits: 1)}} EV",
 	confidence: "Confidence",
 	openAgain: "Open again",

@@ -16,6 +16,8 @@ export const scan: typeof en.scan = {
 	zoomFactor: "{{zoomFactor, number(maximumFractionDigits: 1)}}×",
 	torch: "Lampe",
 	exposure: "Exposition",
+	darker: "Plus sombre",
+	brighter: "Plus clair",
 	exposureValue: "{{sign}}{{exposureEv, number(minimumFractionDigits: 1)}} EV",
 	confidence: "Confiance",
 	openAgain: "Rouvrir",

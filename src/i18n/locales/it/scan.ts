@@ -16,6 +16,8 @@ export const scan: typeof en.scan = {
 	zoomFactor: "{{zoomFactor, number(maximumFractionDigits: 1)}}×",
 	torch: "Torcia",
 	exposure: "Esposizione",
+	darker: "Più scuro",
+	brighter: "Più chiaro",
 	exposureValue: "{{sign}}{{exposureEv, number(minimumFractionDigits: 1)}} EV",
 	confidence: "Affidabilità",
 	openAgain: "Riapri",
