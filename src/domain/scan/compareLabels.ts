@@ -1,7 +1,7 @@
 import { findDifferingIndexes, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
 import type { Observation } from "./observation";
 
-export type LabelComparison = "same" | "different" | "unknown";
+type LabelComparison = "same" | "different" | "unknown";
 
 /** A misreading rarely changes more positions, unless it shifts the digits. */
 const MAX_MISREAD_POSITION_COUNT = 2;

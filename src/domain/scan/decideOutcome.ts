@@ -20,8 +20,6 @@ type Observations = readonly Observation[];
 
 /** The observations, with the first decode, after which a code that is not on file opens. */
 const CODE_OBSERVATION_COUNT = 4;
-/** Fewer votes than this do not justify a Not found result. */
-const MIN_NOT_FOUND_WIN_COUNT = 2;
 
 /** Returns the screen that `label` opens now, or null to keep scanning. The first rule wins. */
 export function decideOutcome(
@@ -103,22 +101,26 @@ function decideAtTimeout(catalog: Catalog, observations: Observations): ScanOutc
 	// An OEM number that was read only once may confirm a reading. It suggests no unit by itself.
 	const { oemUnits } = collectEvidence(catalog, observations, 1);
 	const { familyId } = collectEvidence(catalog, observations);
-	const confirmedOutcome = decideByOemNumber(catalog, observations, { oemUnits, familyId });
-	if (confirmedOutcome) return confirmedOutcome;
-
-	const tally = fuseVotes(observations);
-	const hasRepeatedRead = tally !== null && countFullReads(tally) > 1;
-	const evidence = collectEvidence(
-		catalog,
-		hasRepeatedRead ? selectObservationsSince(observations, tally.serial) : observations,
+	return (
+		decideByOemNumber(catalog, observations, { oemUnits, familyId }) ??
+		suggestBestReading(catalog, observations)
 	);
-	const votedSerials = tally?.votes.map((vote) => vote.serial) ?? [];
-	const reading = tally
-		? createUnsettledReading(tally, observations)
-		: createReadingWithoutSerial(observations);
-	const outcome = lookupUnsettledReading(catalog, reading, votedSerials, evidence);
-	const winCount = tally ? listWins(tally).length : 0;
-	return outcome.kind === "notFound" && winCount < MIN_NOT_FOUND_WIN_COUNT ? null : outcome;
+}
+
+function suggestBestReading(catalog: Catalog, observations: Observations): ScanOutcome | null {
+	const tally = fuseVotes(observations);
+	const isRepeated = tally !== null && listWins(tally).length > 1;
+	const ownObservations = isRepeated
+		? selectObservationsSince(observations, tally.serial)
+		: observations;
+	const outcome = lookupUnsettledReading(
+		catalog,
+		tally ? createUnsettledReading(tally, observations) : createReadingWithoutSerial(observations),
+		listVotes(observations).map((vote) => vote.serial),
+		collectEvidence(catalog, ownObservations),
+	);
+	// A single vote that matches nothing is more likely noise than an unknown unit.
+	return outcome.kind === "notFound" && !isRepeated ? null : outcome;
 }
 
 /** Offers the units of two labels in one frame. The frame's other facts could belong to either. */

@@ -11,8 +11,8 @@ export type DigitLine = {
 
 /** Printed separators, and the marks that OCR returns for specks of dirt. */
 const SEPARATOR_PATTERN = /[-.,:;_'"`‘’“”°*·‐-―]/g;
-/** Labels print numbers and capitals. "soe" is OCR guessing at a word, not the number 500. */
-const LOWERCASE_WORD_PATTERN = /^[a-km-z]{2,}$/;
+/** Text whose look-alikes are no digits: "soe" is not 500, and "BOSCH" does not start with 805. */
+const TEXT_WORD_PATTERN = /^([a-km-z]{2,}|[A-Za-z]{4,}|BOS)$/;
 
 function mapToDigits(text: string): string {
 	return text
@@ -27,7 +27,7 @@ export function createDigitLine(line: string): DigitLine {
 	const wordBoundaries = [0];
 	let text = "";
 	for (const word of line.replace(SEPARATOR_PATTERN, "").match(/\S+/g) ?? []) {
-		text += LOWERCASE_WORD_PATTERN.test(word) ? UNREAD_CHARACTER.repeat(word.length) : word;
+		text += TEXT_WORD_PATTERN.test(word) ? UNREAD_CHARACTER.repeat(word.length) : word;
 		wordBoundaries.push(text.length);
 	}
 	return { text, digits: mapToDigits(text), wordBoundaries };

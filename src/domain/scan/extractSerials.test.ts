@@ -38,6 +38,7 @@ it.each([
 	["a hidden end", ["0 281 012 3"], "02810123??"],
 	["a dropped digit before the plant code", ["0 281 012 34 944"], "028101234?"],
 	["a hidden end above another number", ["0 281 012", "1037360088"], "0281012???"],
+	["a hidden end beside a word", ["0 281 012 BOSCH"], "0281012???"],
 	["a lowercase word", ["0 281 012 soe"], "0281012???"],
 ])("leaves %s unread", (_description, lines, serial) => {
 	expect(readSerials(...lines)).toEqual([serial]);

@@ -45,9 +45,8 @@ function findCompetingSerials(readings: readonly { serial: Serial }[]): Serial[]
 
 /** Keeps the serial's line when the text is too long to keep whole. */
 function excerptLabelText(texts: string[], lines: DigitLine[], vote: SerialVote | null): string {
-	const lineIndex = vote
-		? lines.findIndex((line) => line.digits.includes(vote.serial.slice(-5)))
-		: 0;
+	const lastGroups = vote?.serial.slice(-6).replace("S", "5") ?? "";
+	const lineIndex = lines.findIndex((line) => line.digits.includes(lastGroups));
 	return excerptRawText(texts.join("\n"), texts.slice(0, Math.max(0, lineIndex)).join("\n").length);
 }
 
