@@ -25,7 +25,7 @@ export function checkConsistency(tables: ParsedTables): Problem[] {
 function checkFuel(row: ParsedRow<"units">, findFamily: FindFamily): Problem | null {
 	const { serial, family_id: familyId } = row.values;
 	const familyFuel = familyId && findFamily(familyId)?.values.fuel;
-	// Gas engines derive from both diesel and petrol ones, and their units keep either prefix.
+	// A gas engine derives from a diesel or a petrol one, so its unit may have either prefix.
 	if (!serial || !familyFuel || familyFuel === "gas") return null;
 	const isDiesel = DIESEL_PREFIXES.some((prefix) => serial.startsWith(prefix));
 	const prefixFuel = isDiesel ? "diesel" : "petrol";
