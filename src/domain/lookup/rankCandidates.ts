@@ -8,29 +8,23 @@ const MAX_CANDIDATE_COUNT = 5;
 
 type ComparedReading = Pick<Reading, "serial" | "uncertainIndexes">;
 
-function createCandidate(
+type ScoredCandidate = { candidate: Candidate; confidentEditCount: number; misreadingCost: number };
+
+function scoreUnit(
 	unit: EcuUnit,
-	{ serial }: ComparedReading,
+	reading: ComparedReading,
 	evidence: LabelEvidence,
-): Candidate {
-	return {
-		serial: unit.serial,
-		differingIndexes: serial === null ? [] : findDifferingIndexes(serial, unit.serial),
-		...matchEvidence(unit, evidence),
-	};
-}
-
-function countConfidentEdits(candidate: Candidate, reading: ComparedReading): number {
-	return candidate.differingIndexes.filter((index) => !reading.uncertainIndexes.includes(index))
-		.length;
-}
-
-function sumMisreadingCosts(candidate: Candidate, { serial }: ComparedReading): number {
-	if (serial === null) return 0;
-	return candidate.differingIndexes.reduce(
-		(sum, index) => sum + getMisreadingCost(candidate.serial.charAt(index), serial.charAt(index)),
-		0,
-	);
+): ScoredCandidate {
+	const serial = reading.serial ?? unit.serial;
+	const differingIndexes = findDifferingIndexes(serial, unit.serial);
+	let confidentEditCount = 0;
+	let misreadingCost = 0;
+	for (const index of differingIndexes) {
+		if (!reading.uncertainIndexes.includes(index)) confidentEditCount++;
+		misreadingCost += getMisreadingCost(unit.serial.charAt(index), serial.charAt(index));
+	}
+	const candidate = { serial: unit.serial, differingIndexes, ...matchEvidence(unit, evidence) };
+	return { candidate, confidentEditCount, misreadingCost };
 }
 
 function compareOemMatches(left: Candidate, right: Candidate): number {
@@ -42,13 +36,13 @@ export function compareEvidenceMatches(left: Candidate, right: Candidate): numbe
 	return compareOemMatches(left, right) || Number(right.isFamilyMatch) - Number(left.isFamilyMatch);
 }
 
-function compareCandidates(left: Candidate, right: Candidate, reading: ComparedReading): number {
+function compareScores(left: ScoredCandidate, right: ScoredCandidate): number {
 	return (
-		left.differingIndexes.length - right.differingIndexes.length ||
-		countConfidentEdits(left, reading) - countConfidentEdits(right, reading) ||
-		compareEvidenceMatches(left, right) ||
-		sumMisreadingCosts(left, reading) - sumMisreadingCosts(right, reading) ||
-		(left.serial < right.serial ? -1 : 1)
+		left.candidate.differingIndexes.length - right.candidate.differingIndexes.length ||
+		left.confidentEditCount - right.confidentEditCount ||
+		compareEvidenceMatches(left.candidate, right.candidate) ||
+		left.misreadingCost - right.misreadingCost ||
+		(left.candidate.serial < right.candidate.serial ? -1 : 1)
 	);
 }
 
@@ -63,10 +57,12 @@ export function rankCandidates(
 ): Candidate[] {
 	return [...new Set(units)]
 		.filter((unit) => !isExcludedByFamily(unit, evidence))
-		.map((unit) => createCandidate(unit, reading, evidence))
+		.map((unit) => scoreUnit(unit, reading, evidence))
 		.sort(
-			(left, right) => compareOemMatches(left, right) || compareCandidates(left, right, reading),
+			(left, right) =>
+				compareOemMatches(left.candidate, right.candidate) || compareScores(left, right),
 		)
 		.slice(0, MAX_CANDIDATE_COUNT)
-		.sort((left, right) => compareCandidates(left, right, reading));
+		.sort(compareScores)
+		.map(({ candidate }) => candidate);
 }

@@ -120,6 +120,15 @@ describe("the OEM number", () => {
 		expect(scanNeighbors(repeatText(4, "0 281 012 345", "9662633480")).outcome).toBeNull();
 	});
 
+	it("does not settle on an earlier reading once a distant serial is in view", () => {
+		const numbers = ["A6461501234", "1037327730 1348 0859"];
+		const { outcome } = scanFrames(
+			repeatText(1, "0 281 012 345", ...numbers),
+			repeatText(2, "0 261 S04 390", ...numbers),
+		);
+		expect(outcome).toBeNull();
+	});
+
 	it("contradicts nothing when it is not on file", () => {
 		expect(scanFrames(repeatText(5, "0 281 012 345", "A 646 150 99 99")).outcome.kind).toBe(
 			"exact",

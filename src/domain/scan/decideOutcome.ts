@@ -4,6 +4,7 @@ import { lookupSerial, lookupUnsettledReading, suggestUnits } from "@/domain/loo
 import { findUnits } from "@/domain/lookup/nearMiss";
 import { findDifferingIndexes } from "@/domain/serial/serial";
 import { collectEvidence, isBoschEcu, selectObservationsSince } from "./collectEvidence";
+import { areSimilarSerials } from "./compareLabels";
 import {
 	createCompetingReading,
 	createReadingWithoutSerial,
@@ -13,6 +14,7 @@ import {
 import { hasTimedOut, type TrackedLabel } from "./labelTracking";
 import { findCodeReading, hasCompetingSerials, listVotes, type Observation } from "./observation";
 import { findRivalSerials, isConclusive, isFullyLegible } from "./readingChecks";
+import { isCleanVote } from "./serialVote";
 import type { ScanMode, ScanOutcome, SerialReading } from "./types";
 import { countFullReads, fuseVotes, isStable, listWins, tallyVotes } from "./voteFusion";
 
@@ -73,6 +75,9 @@ function decideByOemNumber(
 	const isNeighbor = (unit: EcuUnit) =>
 		findDifferingIndexes(unit.serial, tally.serial).length === 1;
 	if (evidence.oemUnits.some(isNeighbor)) return null;
+	// One old read is enough here, so a distant serial since then may mean another label.
+	const latestVote = listVotes(observations).findLast(isCleanVote);
+	if (latestVote && !areSimilarSerials(latestVote.serial, tally.serial)) return null;
 	const outcome = lookupSerial(catalog, createTextReading(tally, observations), evidence);
 	return outcome.kind === "exact" ? outcome : null;
 }
