@@ -172,4 +172,13 @@ describe("problem detection", () => {
 
 		expect(app.problems.splice(0)).toEqual(["Console error: example"]);
 	});
+
+	it("blocks and records a request to another host name", async () => {
+		// The name is not in the allowed list, and still resolves to this test's server.
+		const url = `${server.url.replace("localhost", "other.localhost")}/`;
+
+		await expect(app.page.goto(url)).rejects.toThrow("ERR_FAILED");
+
+		expect(app.problems.splice(0)).toEqual([`Remote request: ${url}`]);
+	});
 });

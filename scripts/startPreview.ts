@@ -1,14 +1,18 @@
+import { once } from "node:events";
 import { parseArgs } from "node:util";
-import { createDevServerSubprocess } from "@dev/browser/expoSubprocess";
+import { spawnDevServer } from "@dev/browser/expoSubprocess";
 import { CATALOG_OPTIONS } from "./catalog/catalogOptions";
 import { writeCatalogAsset } from "./catalog/writeCatalogAsset";
-import { runSubprocess } from "./native/subprocess";
 import { runCommand } from "./runCommand";
 
-runCommand(() => {
+runCommand(async () => {
 	const { values } = parseArgs({
 		options: { ...CATALOG_OPTIONS, port: { type: "string", default: "8081" } },
 	});
 	writeCatalogAsset({ dataDirectory: values.data, includeDirectories: values.include });
-	runSubprocess(createDevServerSubprocess(values.port));
+	const server = spawnDevServer(values.port, "inherit");
+	// A signal that reaches only this process would otherwise leave the server running.
+	for (const signal of ["SIGINT", "SIGTERM"] as const)
+		process.on(signal, () => server.kill(signal));
+	[process.exitCode] = await once(server, "exit");
 });

@@ -1,3 +1,4 @@
+import { type ChildProcess, type StdioOptions, spawn } from "node:child_process";
 import path from "node:path";
 import { createExpoSubprocess, type Subprocess } from "@scripts/native/subprocess";
 
@@ -17,6 +18,15 @@ export function createDevEntrySubprocess(args: string[]): Subprocess {
 	};
 }
 
-export function createDevServerSubprocess(port: number | string): Subprocess {
-	return createDevEntrySubprocess(["start", "--web", "--localhost", "--port", String(port)]);
+export function spawnDevServer(port: string, stdio: StdioOptions): ChildProcess {
+	const { executable, args, workingDirectory, variables } = createDevEntrySubprocess([
+		"start",
+		"--web",
+		"--localhost",
+		"--port",
+		port,
+	]);
+	// Under Jest, the inherited NODE_ENV is "test".
+	const env = { ...process.env, ...variables, NODE_ENV: "development" } as const;
+	return spawn(executable, args, { cwd: workingDirectory, env, stdio });
 }

@@ -1,9 +1,8 @@
-import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
 import { writeCatalogAsset } from "@scripts/catalog/writeCatalogAsset";
-import { createDevServerSubprocess } from "./expoSubprocess";
+import { spawnDevServer } from "./expoSubprocess";
 
 /** Covers the first bundle with a cold Metro cache on a slow machine. */
 export const SERVER_START_TIMEOUT_MS = 600_000;
@@ -16,16 +15,10 @@ export async function startDevServer(): Promise<RunningServer> {
 	writeCatalogAsset();
 	const port = await findFreePort();
 	const url = `http://localhost:${port}`;
-	const { executable, args, workingDirectory, variables } = createDevServerSubprocess(port);
-	const child = spawn(executable, args, {
-		cwd: workingDirectory,
-		// Jest sets NODE_ENV to "test".
-		env: { ...process.env, ...variables, NODE_ENV: "development" },
-		stdio: ["ignore", "pipe", "pipe"],
-	});
+	const child = spawnDevServer(String(port), ["ignore", "pipe", "pipe"]);
 	let output = "";
 	for (const stream of [child.stdout, child.stderr]) {
-		stream.on("data", (chunk) => {
+		stream?.on("data", (chunk) => {
 			output += chunk;
 		});
 	}

@@ -48,11 +48,23 @@ export async function measureScreens(
 
 	const timings = [await measureStep("Start-up to first camera frame", () => startApp(app))];
 	for (const step of listTimedSteps(app)) {
+		await step.prepare?.();
 		await (step.key === undefined ? step.control.hover() : step.control.focus());
 		await waitUntilIdle(session);
 		timings.push(await measureStep(step.name, () => sendInput(page, step)));
 	}
+	const earlySearch = await prepareEarlySearch(app);
+	timings.push(await measureStep(earlySearch.name, () => sendInput(page, earlySearch)));
 	return timings;
+}
+
+/** Restarts the app for a keystroke that does not wait until the search index is built. */
+async function prepareEarlySearch(app: AppDriver): Promise<TimedStep> {
+	await startApp(app);
+	await app.openTab("library");
+	const control = app.page.getByRole("searchbox");
+	await control.focus();
+	return { name: "Keystroke as the Library opens", control, key: "g", expectedText: "G" };
 }
 
 async function startApp({ page, launchApp }: AppDriver): Promise<Interval> {

@@ -6,6 +6,8 @@ export type TimedStep = {
 	/** The control to tap, or with `key`, the field to type in. */
 	control: Locator;
 	key?: string;
+	/** Runs before the step, and is not timed. */
+	prepare?: () => Promise<void>;
 	/** The step ends once this text is painted. */
 	expectedText: string;
 };
@@ -67,6 +69,15 @@ export function listTimedSteps({ page, t, getControl, getRow }: AppDriver): Time
 			name: "Scan tab",
 			control: getControl("tab", "common.tabs.scan"),
 			expectedText: t("scan.status.waitingForLabel"),
+		},
+		{
+			name: "Look up and save a serial",
+			prepare: async () => {
+				await getControl("button", "catalog.serialForm.typeSerial").click();
+				await page.getByRole("textbox").fill("0281012345");
+			},
+			control: getControl("button", "catalog.serialForm.lookUp"),
+			expectedText: t("catalog.matchKinds.manual"),
 		},
 	];
 }

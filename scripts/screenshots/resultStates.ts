@@ -85,7 +85,7 @@ export const RESULT_STATES: ScreenState[] = [
 	{
 		name: "result-correct-serial",
 		scenario: "exact",
-		steps: [pressButton("result.correctSerial"), waitForText("result.correctSerialDescription")],
+		steps: [pressButton("result.correctSerial"), waitForText("catalog.serialForm.correctionHelp")],
 	},
 	{
 		name: "result-note",

@@ -83,7 +83,7 @@ export const SCAN_STATES: ScreenState[] = [
 	},
 	{
 		name: "scan-type-serial",
-		steps: [openTypeSerial, waitForText("catalog.serialForm.description")],
+		steps: [openTypeSerial, waitForText("catalog.serialForm.help")],
 	},
 	...SUGGESTION_SCENARIOS.map(([scenario, reason]) => ({
 		name: `suggestions-${scenario}`,
