@@ -1,25 +1,15 @@
-import { createCodeFrame, createFrameScanner, repeatFrame, repeatText } from "@test/scanFrames";
-import {
-	LOW_LIGHT_OFF_FRAME_COUNT,
-	LOW_LIGHT_ON_FRAME_COUNT,
-	NO_BOSCH_LABEL_RECOGNITION_COUNT,
-	TURN_PHONE_RECOGNITION_COUNT,
-} from "./hints";
+import { createCodeFrame, createFrameScanner, repeatText } from "@test/scanFrames";
+import { NO_BOSCH_LABEL_RECOGNITION_COUNT, TURN_PHONE_RECOGNITION_COUNT } from "./hints";
 
 const getHint = (...frames) => createFrameScanner()(...frames).liveReading.hint;
-const repeatLight = (frameCount, lowLight) =>
-	repeatFrame(frameCount, { texts: null, codes: null, lowLight });
+const createLightFrame = (lowLight) => ({ texts: null, codes: null, lowLight });
 
-it("ignores single dark frames", () => {
-	expect(
-		getHint(...Array(10).fill([...repeatLight(1, false), ...repeatLight(1, true)])),
-	).toBeNull();
+it("shows the low-light hint on the first dark frame", () => {
+	expect(getHint(createLightFrame(true))).toBe("lowLight");
 });
 
-it("keeps the low-light hint until the light has stayed good", () => {
-	const darkFrames = repeatLight(LOW_LIGHT_ON_FRAME_COUNT, true);
-	expect(getHint(darkFrames, repeatLight(LOW_LIGHT_OFF_FRAME_COUNT - 1, false))).toBe("lowLight");
-	expect(getHint(darkFrames, repeatLight(LOW_LIGHT_OFF_FRAME_COUNT, false))).toBeNull();
+it("clears the low-light hint on the first bright frame", () => {
+	expect(getHint(createLightFrame(true), createLightFrame(false))).toBeNull();
 });
 
 it.each([

@@ -8,7 +8,6 @@ import {
 	type LightState,
 	type SearchState,
 	selectHint,
-	trackLight,
 	trackSearch,
 } from "./hints";
 import { createTrackedLabel, type TrackedLabel, trackLabel } from "./labelTracking";
@@ -33,7 +32,6 @@ export type ScanSession = {
 	/** The outcome that the user closed last. null once its label has left the box. */
 	dismissedOutcome: ScanOutcome | null;
 	label: TrackedLabel;
-	light: LightState;
 	search: SearchState;
 };
 
@@ -57,7 +55,6 @@ export function createScanSession({
 		mode,
 		dismissedOutcome,
 		label: createTrackedLabel(),
-		light: INITIAL_LIGHT_STATE,
 		search: INITIAL_SEARCH_STATE,
 	};
 }
@@ -114,11 +111,8 @@ function updateOutcome(session: ScanSession): ScanSession {
 }
 
 function updateHint(session: ScanSession, frame: ScanFrame): ScanSession {
-	const light = trackLight(session.light, frame.lowLight);
 	const hasMultipleLabels = session.label.observations.some(hasCompetingSerials);
-	const hint = selectHint(session.mode, light, session.search, hasMultipleLabels);
-	if (hint !== session.liveReading.hint) {
-		return { ...session, light, liveReading: { ...session.liveReading, hint } };
-	}
-	return light === session.light ? session : { ...session, light };
+	const hint = selectHint(session.mode, frame.lowLight, session.search, hasMultipleLabels);
+	if (hint === session.liveReading.hint) return session;
+	return { ...session, liveReading: { ...session.liveReading, hint } };
 }

@@ -15,6 +15,7 @@ export type ScanFrame = {
 	texts: string[] | null;
 	/** null when no code scan ran on the frame. */
 	codes: DetectedCode[] | null;
+	/** The frame source applies hysteresis to this flag. */
 	lowLight: boolean;
 };
 
