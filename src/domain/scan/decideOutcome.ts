@@ -131,5 +131,5 @@ function suggestBestReading(catalog: Catalog, observations: Observations): ScanO
 /** Offers the units of two labels in one frame. The frame's other facts could belong to either. */
 function suggestCompetingSerials(catalog: Catalog, observation: Observation): ScanOutcome {
 	const units = findUnits(catalog, observation.competingSerials);
-	return suggestUnits(units, "splitVote", createCompetingReading(observation), NO_EVIDENCE);
+	return suggestUnits(units, "multipleLabels", createCompetingReading(observation), NO_EVIDENCE);
 }

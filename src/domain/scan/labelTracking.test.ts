@@ -75,6 +75,7 @@ describe("two labels in view", () => {
 
 	it("offers both units at the timeout", () => {
 		const { outcome } = scanFrames(repeatText(TIMEOUT_RECOGNITION_COUNT, ...BOTH_LABELS));
+		expect(outcome.reason).toBe("multipleLabels");
 		expect(outcome.candidates).toMatchObject([{ serial: "0281012345" }, { serial: "0261S04390" }]);
 	});
 

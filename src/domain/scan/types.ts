@@ -46,8 +46,10 @@ export type Candidate = EvidenceMatch & {
 export type SuggestionReason =
 	/** The serial is not in the catalog, and similar ones are. */
 	| "notOnFile"
-	/** The frames keep disagreeing. */
+	/** The frames disagree, or too few of them read the serial. */
 	| "splitVote"
+	/** More than one serial stayed in the box. The candidates are their units. */
+	| "multipleLabels"
 	/** Some positions were never read. */
 	| "partialReading"
 	/** The label's OEM number belongs to another unit than the serial. */

@@ -6,7 +6,9 @@ export const suggestions: typeof en.suggestions = {
 		notOnFile:
 			"Diese Nummer ist nicht erfasst. Vergleichen Sie die markierten Ziffern mit dem Etikett.",
 		splitVote:
-			"Die Kamera liest die markierten Ziffern unterschiedlich. Vergleichen Sie sie mit dem Etikett.",
+			"Die Nummer wurde nicht sicher gelesen. Vergleichen Sie diese Steuergeräte mit dem Etikett.",
+		multipleLabels:
+			"Mehrere Etiketten sind im Bild. Wählen Sie das Steuergerät oder scannen Sie nur ein Etikett.",
 		partialReading:
 			"Nur ein Teil der Nummer ist lesbar. Vergleichen Sie diese Steuergeräte mit dem Etikett.",
 		oemConflict:

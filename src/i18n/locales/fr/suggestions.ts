@@ -5,7 +5,10 @@ export const suggestions: typeof en.suggestions = {
 	reasons: {
 		notOnFile:
 			"Cette référence n’est pas dans la base. Comparez les chiffres marqués avec l’étiquette.",
-		splitVote: "La lecture des chiffres marqués varie. Comparez-les avec l’étiquette.",
+		splitVote:
+			"La lecture de la référence est incertaine. Comparez ces calculateurs avec l’étiquette.",
+		multipleLabels:
+			"Plusieurs étiquettes sont visibles. Choisissez le calculateur ou scannez une seule étiquette.",
 		partialReading:
 			"Seule une partie de la référence est lisible. Comparez ces calculateurs avec l’étiquette.",
 		oemConflict:

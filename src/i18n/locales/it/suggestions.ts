@@ -4,7 +4,9 @@ export const suggestions: typeof en.suggestions = {
 	title: "Quale centralina è?",
 	reasons: {
 		notOnFile: "Questo codice non è nel database. Confronta le cifre evidenziate con l’etichetta.",
-		splitVote: "La lettura delle cifre evidenziate cambia. Confrontale con l’etichetta.",
+		splitVote: "La lettura del codice è incerta. Confronta queste centraline con l’etichetta.",
+		multipleLabels:
+			"Sono inquadrate più etichette. Scegli la centralina o inquadra una sola etichetta.",
 		partialReading:
 			"Solo una parte del codice è leggibile. Confronta queste centraline con l’etichetta.",
 		oemConflict:
