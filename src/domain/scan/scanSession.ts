@@ -2,14 +2,7 @@ import type { Catalog } from "@/domain/catalog/types";
 import { collectEvidence, isBoschEcu } from "./collectEvidence";
 import { decideOutcome } from "./decideOutcome";
 import { isRepeatedOutcome } from "./dismissal";
-import {
-	INITIAL_LIGHT_STATE,
-	INITIAL_SEARCH_STATE,
-	type LightState,
-	type SearchState,
-	selectHint,
-	trackSearch,
-} from "./hints";
+import { INITIAL_SEARCH_STATE, type SearchState, selectHint, trackSearch } from "./hints";
 import { createTrackedLabel, type TrackedLabel, trackLabel } from "./labelTracking";
 import {
 	findCodeReading,
