@@ -1,5 +1,6 @@
-import type { EcuUnit } from "@/domain/catalog/types";
+import type { Catalog, EcuUnit } from "@/domain/catalog/types";
 import type { EvidenceMatch } from "@/domain/scan/types";
+import { findNearMissUnits } from "./nearMiss";
 
 /** The label's facts other than the serial. They are the independent check of a reading. */
 export type LabelEvidence = {
@@ -18,24 +19,39 @@ export function matchEvidence(unit: EcuUnit, evidence: LabelEvidence): EvidenceM
 	};
 }
 
-/**
- * Returns true when the label's family rules `unit` out. A name that may have lost its end
- * ("EDC15P" for EDC15P+) or that has an 8 for a zero ("EDC17C18" for EDC17C10) does not.
- */
+/** EDC15C is a generic name of EDC15C6. EDC16C3 is none of EDC16C34, whose number it would split. */
+function isGenericNameOf(name: string, familyId: string): boolean {
+	return familyId.startsWith(name) && !/^\d\d/.test(familyId.slice(name.length - 1));
+}
+
+/** Allows a lost end ("EDC17C1" for EDC17C10) and an 8 for a zero ("EDC17C18"). */
+function isMisreadNameOf(name: string, familyId: string): boolean {
+	return [...name].every(
+		(character, index) =>
+			character === familyId[index] || (character === "8" && familyId[index] === "0"),
+	);
+}
+
+/** Returns true when the label's family rules `unit` out, even as a candidate. */
 export function isExcludedByFamily(unit: EcuUnit, { familyId }: LabelEvidence): boolean {
-	return [...(familyId ?? "")].some((character, index) => {
-		const unitCharacter = unit.familyId[index];
-		return character !== unitCharacter && !(character === "8" && unitCharacter === "0");
-	});
+	if (familyId === null) return false;
+	return !isMisreadNameOf(familyId, unit.familyId) && !isGenericNameOf(unit.familyId, familyId);
 }
 
 /** Returns the fact on the label that contradicts `unit`, or null. */
 export function findConflict(
+	catalog: Catalog,
 	unit: EcuUnit,
 	evidence: LabelEvidence,
 ): "oemConflict" | "familyConflict" | null {
+	const { familyId, oemUnits } = evidence;
 	const { isOemMatch, isFamilyMatch } = matchEvidence(unit, evidence);
-	if (evidence.oemUnits.length > 0 && !isOemMatch) return "oemConflict";
-	if (evidence.familyId === null || isFamilyMatch) return null;
-	return isOemMatch && !isExcludedByFamily(unit, evidence) ? null : "familyConflict";
+	if (oemUnits.length > 0 && !isOemMatch) return "oemConflict";
+	if (isExcludedByFamily(unit, evidence)) return "familyConflict";
+	if (familyId === null || isFamilyMatch || isOemMatch) return null;
+	if (!isGenericNameOf(familyId, unit.familyId)) return "familyConflict";
+
+	// A generic name can also be a family of its own: ME7.1 and ME7.1.1 have adjacent serials.
+	const neighbors = findNearMissUnits(catalog, unit.serial);
+	return neighbors.some((neighbor) => neighbor.familyId === familyId) ? "familyConflict" : null;
 }

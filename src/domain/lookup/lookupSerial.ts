@@ -55,7 +55,7 @@ export function lookupSerial(
 		return suggestUnits(findSimilarUnits(catalog, reading), "notOnFile", reading, evidence);
 
 	// Only OCR misreads: the label's text never overrules a decoded or typed serial.
-	const conflict = reading.source === "text" ? findConflict(unit, evidence) : null;
+	const conflict = reading.source === "text" ? findConflict(catalog, unit, evidence) : null;
 	if (conflict)
 		return suggestUnits(findSimilarUnits(catalog, reading), conflict, reading, evidence);
 	return { kind: "exact", reading, serial: unit.serial, ...matchEvidence(unit, evidence) };

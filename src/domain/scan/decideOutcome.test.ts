@@ -28,6 +28,15 @@ describe("a clean label on the bundled catalog", () => {
 		expect(outcome.candidates[0]).toMatchObject({ serial: "0281012345", differingIndexes: [7] });
 	});
 
+	it.each([
+		["0 281 012 345", "EDC16"],
+		["0 281 018 458", "EDC17"],
+		["0 261 206 370", "ME7"],
+		["0 281 011 746", "EDC15C"],
+	])("opens Exact for %s beside the generic name %s", (...lines) => {
+		expect(scanBundled(repeatText(5, ...lines)).outcome.kind).toBe("exact");
+	});
+
 	it("opens Family only for an unknown serial with a family name", () => {
 		const { outcome } = scanBundled(repeatText(5, "BOSCH", "0 281 039 774", "EDC17C46"));
 		expect(outcome).toMatchObject({ kind: "family", familyId: "EDC17C46" });

@@ -96,7 +96,9 @@ function decideByVote(
 
 	const isConfirmed = outcome.kind === "exact" && (outcome.isOemMatch || outcome.isFamilyMatch);
 	const isTrusted = isConfirmed
-		? findUnits(catalog, rivalSerials).every((rival) => findConflict(rival, evidence) !== null)
+		? findUnits(catalog, rivalSerials).every(
+				(rival) => findConflict(catalog, rival, evidence) !== null,
+			)
 		: rivalSerials.length === 0 && isFullyLegible(tally) && (isConclusive(tally) || isTimedOut);
 	return isTrusted ? outcome : null;
 }
