@@ -32,11 +32,18 @@ it.each([
 	["an engine code", "M52"],
 	["BMW's diesel OEM number", "DDE 7823420"],
 	["BMW's petrol OEM number", "DME 1 721 743"],
+	["Ford's OEM number", "CM5A-12A650-ZH"],
+	["a series followed by a word", "EDC15 Made in Germany"],
 	["an unknown longer name", "MED17.5.29"],
 	["a name with an illegible end", "ME7.5.#"],
 	["a name with a misread end", "EDC15VW+"],
 ])("finds no family in %s", (_description, line) => {
 	expect(findFamilyIds(catalog, [line])).toEqual([]);
+});
+
+it("finds no family in any OEM number of the catalog", () => {
+	const oemNumbers = catalog.units.flatMap((unit) => unit.oemNumbers);
+	expect(oemNumbers.filter((number) => findFamilyIds(catalog, [number]).length > 0)).toEqual([]);
 });
 
 it("does not continue a name on the next line", () => {

@@ -66,7 +66,8 @@ function getFamilyIndex(catalog: Catalog): FamilyIndex {
 /** Returns false when `followingText` suggests that `spelling` is only the start of the name. */
 function isNameEnd(familyIndex: FamilyIndex, spelling: string, followingText: string): boolean {
 	if (spelling.endsWith("+") || SOFTWARE_VERSION_PATTERN.test(followingText)) return true;
-	if (/^(\d| ?\.\d)/.test(followingText)) return false;
+	// The number continues: "MED17.5.29", or Ford's "CM5A-12A650", which contains MSA12.
+	if (/^([A-Z]| ?\.)?\d/.test(followingText)) return false;
 	if (!isDistinctiveFamilyName(spelling) && /^[A-Z]/.test(followingText)) return false;
 	// Anything short of a whole word may be the misread end of a longer name: "EDC15VW+".
 	return !familyIndex.spellingPrefixes.has(spelling) || /^($|[\s)/]|[A-Z]{3})/.test(followingText);
@@ -84,7 +85,11 @@ function matchSpelling(familyIndex: FamilyIndex, text: string, startIndex: numbe
 		}
 		prefix += text[index];
 		const isName = familyIndex.familyIdsBySpelling.has(prefix);
-		if (isName && isNameEnd(familyIndex, prefix, text.slice(index + 1))) longestSpelling = prefix;
+		// The first letter of the next word does not end a name: "EDC15 MADE IN" is not EDC15M.
+		const isWordInitial = text[index - 1] === " " && /[A-Z]/.test(text.charAt(index + 1));
+		if (isName && !isWordInitial && isNameEnd(familyIndex, prefix, text.slice(index + 1))) {
+			longestSpelling = prefix;
+		}
 		if (!familyIndex.spellingPrefixes.has(prefix)) break;
 	}
 	return longestSpelling;
