@@ -12,6 +12,7 @@ it.each([
 	["a garbled serial beside the same numbers", ["0 281 013 459", ...NUMBERS], "same"],
 	["a similar serial beside other numbers", ["0 281 012 845", ...OTHER_NUMBERS], "different"],
 	["the same numbers without a serial", NUMBERS, "same"],
+	["the same family beside other numbers only", ["EDC16C2", ...OTHER_NUMBERS], "unknown"],
 	["another family", ["EDC17C46"], "different"],
 	["only the maker's name", ["BOSCH"], "unknown"],
 ])("compares a frame with %s", (_description, lines, comparison) => {

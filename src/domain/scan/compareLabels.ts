@@ -83,7 +83,9 @@ export function compareLabels(
 	const sharedRatio = getSharedNgramRatio(observation, known);
 	if (sharedRatio !== null) {
 		const minRatio = hasOtherFact ? MIN_SHARED_NGRAM_RATIO_WITH_OTHER_FACT : MIN_SHARED_NGRAM_RATIO;
-		return sharedRatio >= minRatio ? "same" : "different";
+		if (sharedRatio >= minRatio) return "same";
+		// A frame that is too blurred for its serial also misreads the other numbers.
+		return serials.length === 0 && byFamily === "same" ? "unknown" : "different";
 	}
 	if (hasOtherFact) return "different";
 	return bySerial === "unknown" ? byFamily : bySerial;

@@ -11,10 +11,9 @@ import {
 	createTextReading,
 	createUnsettledReading,
 } from "./labelReading";
-import { hasTimedOut, type TrackedLabel } from "./labelTracking";
+import { dropPreviousLabel, hasTimedOut, type TrackedLabel } from "./labelTracking";
 import { findCodeReading, hasCompetingSerials, listVotes, type Observation } from "./observation";
 import { findRivalSerials, isConclusive, isFullyLegible } from "./readingChecks";
-import { isCleanVote } from "./serialVote";
 import type { ScanMode, ScanOutcome, SerialReading } from "./types";
 import { countFullReads, fuseVotes, isStable, listWins, tallyVotes } from "./voteFusion";
 
@@ -45,7 +44,7 @@ export function decideOutcome(
 	return (
 		decideByOemNumber(catalog, observations, collectEvidence(catalog, observations)) ??
 		decideByVote(catalog, observations, isTimedOut) ??
-		(isTimedOut ? decideAtTimeout(catalog, observations) : null)
+		(isTimedOut ? decideAtTimeout(catalog, dropPreviousLabel(observations)) : null)
 	);
 }
 
@@ -76,7 +75,7 @@ function decideByOemNumber(
 		findDifferingIndexes(unit.serial, tally.serial).length === 1;
 	if (evidence.oemUnits.some(isNeighbor)) return null;
 	// One old read is enough here, so a distant serial since then may mean another label.
-	const latestVote = listVotes(observations).findLast(isCleanVote);
+	const latestVote = listVotes(observations).at(-1);
 	if (latestVote && !areSimilarSerials(latestVote.serial, tally.serial)) return null;
 	const outcome = lookupSerial(catalog, createTextReading(tally, observations), evidence);
 	return outcome.kind === "exact" ? outcome : null;

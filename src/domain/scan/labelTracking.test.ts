@@ -42,6 +42,14 @@ describe("moving from one label to another", () => {
 		expect(outcome).toMatchObject({ familyId: "EDC17C46", reading: { serial: null } });
 	});
 
+	it("drops the first label's serial at the timeout when the move went undetected", () => {
+		const { outcome } = scanFrames(
+			repeatText(2, ...FIRST_LABEL, "1037327730 1348 0859"),
+			repeatText(TIMEOUT_RECOGNITION_COUNT, "BOSCH", "EDC16C2", "1039S55164 1376 0734"),
+		);
+		expect(outcome).toMatchObject({ kind: "family", reading: { serial: null } });
+	});
+
 	it("keeps the votes through one frame of another label", () => {
 		const { outcome } = scanFrames(
 			repeatText(4, ...FIRST_LABEL),
@@ -89,6 +97,10 @@ describe("two labels in view", () => {
 		expect(
 			scanFrames({ texts: null, codes, lowLight: false }, createCodeFrame("0281012345")).outcome,
 		).toBeNull();
+	});
+
+	it("does not take another number that repairs into a serial for a second label", () => {
+		expect(scanFrames(repeatText(5, ...FIRST_LABEL, "2818218163")).outcome.kind).toBe("exact");
 	});
 
 	it("counts a serial that one label prints twice as one vote", () => {

@@ -100,6 +100,22 @@ export function trackLabel(label: TrackedLabel, observation: Observation): Track
 	return { ...nextLabel, missCount };
 }
 
+/**
+ * Drops the leading observations that show another label than the newer half. `trackLabel` misses
+ * a move to a label whose single frames have too little text to compare.
+ */
+export function dropPreviousLabel(observations: readonly Observation[]): readonly Observation[] {
+	const middleIndex = Math.floor(observations.length / 2);
+	const newerHalf = observations.slice(middleIndex);
+	let startIndex = 0;
+	for (const [index, observation] of observations.slice(0, middleIndex).entries()) {
+		const comparison = compareLabels(observation, newerHalf);
+		if (comparison === "same") break;
+		if (comparison === "different") startIndex = index + 1;
+	}
+	return observations.slice(startIndex);
+}
+
 /** Returns true when the label has had its time, unless it is only now becoming legible. */
 export function hasTimedOut(observations: readonly Observation[]): boolean {
 	const recognitions = listRecognitions(observations);

@@ -19,7 +19,7 @@ export type Observation = {
 	/** The best serial in the text. An OCR result votes once. */
 	vote: SerialVote | null;
 	codeReading: SerialReading | null;
-	/** The serials of the text or of the codes when there are several, else empty. */
+	/** The unrepaired serials of the text or of the codes when there are several, else empty. */
 	competingSerials: Serial[];
 	/** Only numbers that are on file. */
 	textOemNumbers: string[];
@@ -74,7 +74,7 @@ export function observeFrame(
 		vote,
 		codeReading: codeReadings[0] ?? null,
 		competingSerials: findCompetingSerials(
-			codeReadings.length > 0 ? codeReadings : votes.filter(isCompleteVote),
+			codeReadings.length > 0 ? codeReadings : votes.filter(isCleanVote),
 		),
 		textOemNumbers: findOemNumbers(catalog, textLines).slice(0, MAX_MATCH_COUNT),
 		codeOemNumbers: findOemNumbers(catalog, payloads).slice(0, MAX_MATCH_COUNT),
