@@ -9,6 +9,7 @@ runCommand(async () => {
 	const { values } = parseArgs({
 		options: { ...CATALOG_OPTIONS, port: { type: "string", default: "8081" } },
 	});
+	if (!/^\d+$/.test(values.port)) throw new Error(`--port "${values.port}" is not a number`);
 	writeCatalogAsset({ dataDirectory: values.data, includeDirectories: values.include });
 	const server = spawnDevServer(values.port, "inherit");
 	// A signal that reaches only this process would otherwise leave the server running.

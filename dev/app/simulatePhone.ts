@@ -2,10 +2,11 @@ import { Appearance, Dimensions } from "react-native";
 import { textVariants } from "@/theme/typography";
 import { type LaunchOptions, PHONES, type Phone } from "../launchOptions";
 
-/** Makes the browser report a phone's system settings. Call once, before the first render. */
+/** Makes the browser behave like a phone. Call once, before the first render. */
 export function simulatePhone({ size, appearance, fontScale }: LaunchOptions): void {
 	simulateSafeArea(PHONES[size]);
 	simulateFontScale(fontScale);
+	preventScrollOnFocus();
 	Appearance.getColorScheme = () => appearance;
 }
 
@@ -28,4 +29,12 @@ function simulateFontScale(fontScale: number): void {
 	const reportFontScale = () => Object.assign(Dimensions.get("window"), { fontScale });
 	reportFontScale();
 	Dimensions.addEventListener("change", reportFontScale);
+}
+
+/** A browser scrolls even a clipped container to a focused field, which displaces a sheet. */
+function preventScrollOnFocus(): void {
+	const { focus } = HTMLElement.prototype;
+	HTMLElement.prototype.focus = function focusWithoutScroll() {
+		focus.call(this, { preventScroll: true });
+	};
 }
