@@ -14,10 +14,10 @@ runCommand(() => {
 	});
 	if (values.help) return console.log(USAGE);
 
-	const assetText = writeCatalogAsset({
+	const assetTexts = writeCatalogAsset({
 		dataDirectory: values.data,
 		includeDirectories: values.include,
 		outputFile: values.output,
 	});
-	console.log(formatCoverage(parseCatalog(assetText)));
+	console.log(formatCoverage(parseCatalog(assetTexts.catalog)));
 });

@@ -34,12 +34,12 @@ function exportBundles(): ExportedBundle[] {
 
 runCommand(() => {
 	const { data, include } = parseArgs({ options: CATALOG_OPTIONS }).values;
-	const catalogText = writeCatalogAsset({ dataDirectory: data, includeDirectories: include });
+	const assetTexts = writeCatalogAsset({ dataDirectory: data, includeDirectories: include });
 	const bundles = exportBundles();
 	const format = HAS_HERMES_COMPILER ? "Hermes bytecode" : "JavaScript (no Hermes compiler here)";
 	for (const { platform, byteCount } of bundles) {
 		console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB of ${format}`);
 	}
-	const problems = bundles.flatMap((bundle) => findBundleProblems(bundle, catalogText));
+	const problems = bundles.flatMap((bundle) => findBundleProblems(bundle, assetTexts));
 	if (problems.length > 0) throw new Error(problems.join("\n"));
 });

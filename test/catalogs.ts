@@ -4,6 +4,8 @@ import { serializeCatalog } from "@scripts/catalog/serializeCatalog";
 import type { Row } from "@scripts/catalog/tables";
 import { parseCatalog } from "@/domain/catalog/parseCatalog";
 import type { Catalog, EcuFamily, Vehicle } from "@/domain/catalog/types";
+import { parseSearchIndex } from "@/domain/search/searchIndex";
+import { serializeSearchIndex } from "@/domain/search/serializeSearchIndex";
 import { DIESEL_PREFIXES } from "@/domain/serial/serial";
 
 export const FIXTURE_CATALOG_DIRECTORY = path.join(__dirname, "fixtures/catalog");
@@ -24,6 +26,10 @@ export const readFixtureCatalogAsset = memoizeResult(() =>
 	serializeCatalog(readCatalogTables({ dataDirectory: FIXTURE_CATALOG_DIRECTORY })),
 );
 export const loadFixtureCatalog = memoizeResult(() => parseCatalog(readFixtureCatalogAsset()));
+
+export function createSearchIndex(catalog: Catalog) {
+	return parseSearchIndex(catalog, serializeSearchIndex(catalog));
+}
 
 type TestVehicle = Pick<Vehicle, "make"> & Partial<Vehicle>;
 type TestFamily = Pick<EcuFamily, "id"> & Partial<EcuFamily>;

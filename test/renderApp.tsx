@@ -6,7 +6,9 @@ import { type StorageSeed, seedStorage } from "@dev/fakes/seedStorage";
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState, type AppStateStatus, Dimensions, type ScaledSize } from "react-native";
 import { App } from "@/App";
+import { parseCatalog } from "@/domain/catalog/parseCatalog";
 import type { DetectedCode, ScanFrame } from "@/domain/scan/types";
+import { serializeSearchIndex } from "@/domain/search/serializeSearchIndex";
 import type { Services } from "@/services/services";
 import { readFixtureCatalogAsset } from "./catalogs";
 
@@ -20,6 +22,8 @@ export type RenderAppOptions = FakeCameraOptions &
 	StorageSeed & {
 		/** The asset's text, or the function that reads it. Defaults to the fixture catalog. */
 		catalogAsset?: string | Services["readCatalogAsset"];
+		/** Defaults to the index of `catalogAsset`. */
+		readSearchIndexAsset?: Services["readSearchIndexAsset"];
 		storage?: FakeStorage;
 		languageTags?: string[];
 		currentTime?: Date;
@@ -34,6 +38,7 @@ type LabelOptions = { codes?: DetectedCode[]; lowLight?: boolean; frameCount?: n
  */
 export async function renderApp({
 	catalogAsset = readFixtureCatalogAsset(),
+	readSearchIndexAsset,
 	storage = createFakeStorage(),
 	settings,
 	records,
@@ -47,10 +52,15 @@ export async function renderApp({
 	const setAppState = mockAppState();
 	seedStorage(storage, { settings, records });
 	const camera = createFakeCamera(cameraOptions);
+	const readCatalogAsset =
+		typeof catalogAsset === "string" ? async () => catalogAsset : catalogAsset;
 	const { services, deviceLog } = createFakeServices({
 		frameSource: camera.frameSource,
 		storage,
-		readCatalogAsset: typeof catalogAsset === "string" ? async () => catalogAsset : catalogAsset,
+		readCatalogAsset,
+		readSearchIndexAsset:
+			readSearchIndexAsset ??
+			(() => readCatalogAsset().then(parseCatalog).then(serializeSearchIndex)),
 		languageTags,
 	});
 

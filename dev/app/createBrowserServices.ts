@@ -12,12 +12,12 @@ const persistentStorage: KeyValueStorage = {
 	eraseRemovedValues: () => {},
 };
 
-function createCatalogReader(failureCount: number): Services["readCatalogAsset"] {
+function createAssetReader(moduleId: number, failureCount = 0): () => Promise<string> {
 	let readCount = 0;
 	return async () => {
 		readCount += 1;
-		if (readCount <= failureCount) throw new Error(`The scenario fails catalog read ${readCount}`);
-		const { uri } = Asset.fromModule(require("../../assets/generated/catalog.jsondb"));
+		if (readCount <= failureCount) throw new Error(`The scenario fails asset read ${readCount}`);
+		const { uri } = Asset.fromModule(moduleId);
 		const response = await fetch(uri, { cache: "no-store" });
 		if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
 		return response.text();
@@ -29,7 +29,14 @@ export function createBrowserServices({ label, device }: Scenarios, language: La
 		frameSource: createReplayCamera(label, device.cameraOptions),
 		// A scenario's own storage is in memory, which leaves the developer's history untouched.
 		storage: device.createStorage?.() ?? persistentStorage,
-		readCatalogAsset: createCatalogReader(device.catalogFailureCount ?? 0),
+		readCatalogAsset: createAssetReader(
+			require("../../assets/generated/catalog.jsondb"),
+			device.catalogFailureCount,
+		),
+		readSearchIndexAsset: createAssetReader(
+			require("../../assets/generated/catalog_search.jsondb"),
+			device.searchIndexFailureCount,
+		),
 		languageTags: [language],
 		onDeviceLogChange: (deviceLog) => window.parent.postMessage({ deviceLog }),
 	});

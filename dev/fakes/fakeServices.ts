@@ -10,7 +10,10 @@ export type DeviceLog = {
 	isSplashScreenVisible: boolean;
 };
 
-type FakeServicesOptions = Pick<Services, "frameSource" | "storage" | "readCatalogAsset"> & {
+type FakeServicesOptions = Pick<
+	Services,
+	"frameSource" | "storage" | "readCatalogAsset" | "readSearchIndexAsset"
+> & {
 	languageTags: string[];
 	onDeviceLogChange?: (deviceLog: DeviceLog) => void;
 };

@@ -102,6 +102,12 @@ const failureScenarios: DeviceScenario[] = [
 		catalogFailureCount: 1,
 	},
 	{
+		id: "search-index-failure",
+		title: "Search index read",
+		description: "Open Vehicle in the Library. The first read of the index fails.",
+		searchIndexFailureCount: 1,
+	},
+	{
 		id: "corrupt-storage",
 		title: "Corrupt storage",
 		description: "Stored data is invalid JSON: empty history, default settings. Held in memory.",

@@ -50,6 +50,7 @@ export type DeviceScenario = ScenarioSummary & {
 	createStorage?: () => KeyValueStorage;
 	/** The number of catalog reads that fail before one succeeds. */
 	catalogFailureCount?: number;
+	searchIndexFailureCount?: number;
 };
 
 export type Scenarios = { label: LabelScenario; device: DeviceScenario };

@@ -6,6 +6,12 @@ export const DEFAULT_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, "data");
 /** Metro would inline a ".json" file into the bundle. It ships ".jsondb" as a file asset. */
 export const DEFAULT_ASSET_FILE = path.join(PROJECT_DIRECTORY, "assets/generated/catalog.jsondb");
 
+/** Returns "catalog_search.jsondb" for "catalog.jsondb", in the same directory. */
+export function getSearchIndexFile(assetFile: string): string {
+	const { dir, name, ext } = path.parse(assetFile);
+	return path.join(dir, `${name}_search${ext}`);
+}
+
 /** The `parseArgs` options of every command that builds the catalog. */
 export const CATALOG_OPTIONS = {
 	data: { type: "string" },

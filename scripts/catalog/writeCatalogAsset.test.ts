@@ -58,7 +58,7 @@ it("replaces the previous asset and leaves no temporary file", () => {
 	const outputFile = path.join(outputDirectory, "catalog.jsondb");
 	writeCatalogAsset({ dataDirectory: FIXTURE_CATALOG_DIRECTORY, outputFile });
 	expect(readFileSync(outputFile, "utf8")).toBe(readFixtureCatalogAsset());
-	expect(readdirSync(outputDirectory)).toEqual(["catalog.jsondb"]);
+	expect(readdirSync(outputDirectory)).toEqual(["catalog.jsondb", "catalog_search.jsondb"]);
 });
 
 it("keeps the previous asset when the tables are invalid", () => {

@@ -1,25 +1,26 @@
 import { mkdirSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { type CatalogDirectories, DEFAULT_ASSET_FILE } from "./catalogOptions";
+import { type CatalogDirectories, DEFAULT_ASSET_FILE, getSearchIndexFile } from "./catalogOptions";
 import { readCatalogTables } from "./readCatalogTables";
-import { serializeCatalog } from "./serializeCatalog";
+import { type AssetTexts, serializeAssets } from "./serializeAssets";
 
 /**
- * Validates the tables, writes the asset and returns its text.
- * Throws one Error that lists every problem, and then leaves `outputFile` unchanged.
+ * Validates the tables, writes the asset with its search index beside it, and returns their texts.
+ * Throws one Error that lists every problem, and then leaves both files unchanged.
  */
 export function writeCatalogAsset({
 	outputFile = DEFAULT_ASSET_FILE,
 	...directories
-}: CatalogDirectories & { outputFile?: string } = {}): string {
+}: CatalogDirectories & { outputFile?: string } = {}): AssetTexts {
 	if (path.extname(outputFile).toLowerCase() === ".csv") {
 		throw new Error(
 			`Output file ${outputFile} is named like a source table, but the asset is JSON`,
 		);
 	}
-	const assetText = serializeCatalog(readCatalogTables(directories));
-	writeFileAtomically(outputFile, assetText);
-	return assetText;
+	const assetTexts = serializeAssets(readCatalogTables(directories));
+	writeFileAtomically(outputFile, assetTexts.catalog);
+	writeFileAtomically(getSearchIndexFile(outputFile), assetTexts.searchIndex);
+	return assetTexts;
 }
 
 function writeFileAtomically(file: string, text: string): void {

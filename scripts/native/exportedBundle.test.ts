@@ -9,7 +9,7 @@ const VALID_BUNDLE = {
 };
 
 it("accepts a bundle with the adapter and the catalog", () => {
-	expect(findBundleProblems(VALID_BUNDLE, CATALOG_TEXT)).toEqual([]);
+	expect(findBundleProblems(VALID_BUNDLE, { catalog: CATALOG_TEXT })).toEqual([]);
 });
 
 it.each([
@@ -18,6 +18,6 @@ it.each([
 	["lacks the catalog as a file asset", { catalogAssetTexts: ['{"version":"1"}'] }],
 	["has 6000000 bytes, and must stay under 6000000", { byteCount: MAX_ANDROID_BUNDLE_BYTES }],
 ])("reports a bundle that %s", (problem, overrides) => {
-	const problems = findBundleProblems({ ...VALID_BUNDLE, ...overrides }, CATALOG_TEXT);
+	const problems = findBundleProblems({ ...VALID_BUNDLE, ...overrides }, { catalog: CATALOG_TEXT });
 	expect(problems).toEqual([`The android bundle ${problem}`]);
 });

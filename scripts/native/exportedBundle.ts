@@ -1,5 +1,6 @@
 import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
+import type { AssetTexts } from "../catalog/serializeAssets";
 
 export const MAX_ANDROID_BUNDLE_BYTES = 6_000_000;
 
@@ -43,7 +44,7 @@ export function readExportedBundle(outputDirectory: string, platform: Platform):
 	};
 }
 
-export function findBundleProblems(bundle: ExportedBundle, catalogText: string): string[] {
+export function findBundleProblems(bundle: ExportedBundle, assetTexts: AssetTexts): string[] {
 	const { platform, byteCount, sourcePaths, catalogAssetTexts } = bundle;
 	const findSources = (prefix: string) => sourcePaths.filter((source) => source.startsWith(prefix));
 	const missingSources = REQUIRED_SOURCES.filter((prefix) => findSources(prefix).length === 0);
@@ -51,7 +52,10 @@ export function findBundleProblems(bundle: ExportedBundle, catalogText: string):
 		...missingSources.map((prefix) => `lacks ${prefix}`),
 		...FORBIDDEN_SOURCES.flatMap(findSources).map((source) => `contains ${source}`),
 	];
-	if (!catalogAssetTexts.includes(catalogText)) problems.push("lacks the catalog as a file asset");
+	for (const [assetName, assetText] of Object.entries(assetTexts)) {
+		if (!catalogAssetTexts.includes(assetText))
+			problems.push(`lacks the ${assetName} as a file asset`);
+	}
 	if (platform === "android" && byteCount >= MAX_ANDROID_BUNDLE_BYTES) {
 		problems.push(`has ${byteCount} bytes, and must stay under ${MAX_ANDROID_BUNDLE_BYTES}`);
 	}

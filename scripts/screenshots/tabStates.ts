@@ -41,6 +41,11 @@ const libraryStates: ScreenState[] = [
 		name: "library-search-vehicle",
 		steps: [...openVehicles, enterSearch("vw golf"), waitForRow(/^Volkswagen Golf,/)],
 	},
+	{
+		name: "library-search-unavailable",
+		scenario: "search-index-failure",
+		steps: [...openVehicles, waitForText("library.searchUnavailable")],
+	},
 	{ name: "library-make", steps: openMake },
 	{ name: "library-model", steps: [...openMake, pressRow(/^A3,/), waitForUnitRow] },
 	{

@@ -15,6 +15,8 @@ export type Services = {
 	storage: KeyValueStorage;
 	/** Reads the catalog's JSON text. Each call reads the file again. */
 	readCatalogAsset: () => Promise<string>;
+	/** Reads the JSON text of the Library's search index, in the same way. */
+	readSearchIndexAsset: () => Promise<string>;
 	triggerHaptic: () => void;
 	copyText: (text: string) => Promise<void>;
 	/** Opens the system share sheet. */

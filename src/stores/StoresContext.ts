@@ -4,6 +4,7 @@ import type { Stores } from "./createStores";
 import type { HistoryState } from "./historyStore";
 import type { LookupState } from "./lookupStore";
 import type { ScanSessionState } from "./scanSessionStore";
+import type { SearchIndexState } from "./searchIndexStore";
 import type { SettingsState } from "./settingsStore";
 import type { ToastState } from "./toastStore";
 
@@ -29,6 +30,10 @@ export function useScanSessionStore<Value>(select: (state: ScanSessionState) => 
 
 export function useLookupStore<Value>(select: (state: LookupState) => Value): Value {
 	return useStore(useStores().lookup, select);
+}
+
+export function useSearchIndexStore<Value>(select: (state: SearchIndexState) => Value): Value {
+	return useStore(useStores().searchIndex, select);
 }
 
 export function useToastStore<Value>(select: (state: ToastState) => Value): Value {

@@ -12,13 +12,19 @@ const MATCH_TONES: Record<MatchKind, Tone> = {
 	none: "error",
 };
 
-export function MatchBadge({ matchKind }: { matchKind: MatchKind }) {
+type MatchBadgeProps = {
+	matchKind: MatchKind;
+	/** The catalog no longer has the match, so the badge loses its color. */
+	isOutdated?: boolean;
+};
+
+export function MatchBadge({ matchKind, isOutdated = false }: MatchBadgeProps) {
 	const { t } = useTranslation();
 	return (
 		<Badge
 			label={t(`catalog.matchKinds.${matchKind}`)}
-			tone={MATCH_TONES[matchKind]}
-			icon={matchKind === "exact" ? Check : undefined}
+			tone={isOutdated ? "neutral" : MATCH_TONES[matchKind]}
+			icon={matchKind === "exact" && !isOutdated ? Check : undefined}
 		/>
 	);
 }

@@ -1,5 +1,6 @@
 import { createTestCatalog } from "@test/catalogs";
 import { listGenerations } from "./generations";
+import { listMakes } from "./makes";
 
 function listGolfGenerations(vehiclesByUnit) {
 	const units = vehiclesByUnit.map((vehicles, index) => ({
@@ -7,7 +8,8 @@ function listGolfGenerations(vehiclesByUnit) {
 		familyId: "EDC16U1",
 		vehicles: vehicles.map((vehicle) => ({ make: "Volkswagen", model: "Golf", ...vehicle })),
 	}));
-	return listGenerations(createTestCatalog({ units }), "Volkswagen", "Golf");
+	const catalog = createTestCatalog({ units });
+	return listGenerations(catalog, listMakes(catalog)[0], "Golf");
 }
 
 it("lists the unknown generation last", () => {

@@ -1,5 +1,5 @@
 import type { Catalog, EcuUnit, Vehicle } from "@/domain/catalog/types";
-import { listModelUnits } from "./makes";
+import { listModelUnitIndexes, type Make } from "./makes";
 
 /** A unit with the engines that it controls in one generation of a model. */
 export type GenerationUnit = { unit: EcuUnit; engines: string[] };
@@ -7,11 +7,7 @@ export type GenerationUnit = { unit: EcuUnit; engines: string[] };
 type Generation = { generation: string | null; units: GenerationUnit[] };
 
 /** Groups the units of a model by generation and sorts them by engine. Unknown values come last. */
-export function listGenerations(
-	catalog: Catalog,
-	make: string,
-	model: string | null,
-): Generation[] {
+export function listGenerations(catalog: Catalog, make: Make, model: string | null): Generation[] {
 	const unitsByGeneration = new Map<string | null, Map<EcuUnit, GenerationUnit>>();
 	for (const { unit, vehicle } of listApplications(catalog, make, model)) {
 		const { generation, engine } = vehicle;
@@ -28,8 +24,9 @@ export function listGenerations(
 }
 
 /** Returns each pair of a unit and a vehicle of the model, in the order of `catalog.vehicles`. */
-function listApplications(catalog: Catalog, make: string, model: string | null) {
-	return listModelUnits(catalog, make, model)
+function listApplications(catalog: Catalog, make: Make, model: string | null) {
+	return listModelUnitIndexes(make, model)
+		.map((unitIndex) => catalog.units[unitIndex] as EcuUnit)
 		.flatMap((unit) =>
 			unit.vehicleIndexes.map((vehicleIndex) => ({
 				unit,
@@ -37,7 +34,7 @@ function listApplications(catalog: Catalog, make: string, model: string | null) 
 				vehicle: catalog.vehicles[vehicleIndex] as Vehicle,
 			})),
 		)
-		.filter(({ vehicle }) => vehicle.make === make && vehicle.model === model)
+		.filter(({ vehicle }) => vehicle.make === make.make && vehicle.model === model)
 		.sort((left, right) => left.vehicleIndex - right.vehicleIndex);
 }
 

@@ -1,4 +1,3 @@
-import { forEachInSteps, type Steps } from "@/domain/library/steps";
 import { type Name, parseName } from "./names";
 import type { SearchTerm } from "./parseQuery";
 
@@ -11,42 +10,34 @@ type IndexedName = Name & { rowIndexes: number[] };
 /** An inverted index from each distinct name to the rows that have it. */
 export type NameIndex = {
 	rowCount: number;
-	namesByText: Map<string, IndexedName>;
-	/** Lists a name under the initial of each of its words and tokens. */
-	namesByInitial: Map<string, IndexedName[]>;
+	names: IndexedName[];
+	/** Lists a name's index in `names` under the initial of each of its words and tokens. */
+	nameIndexesByInitial: Record<string, number[]>;
 };
 
-/** Builds an index with one row per item. */
-export function* buildNameIndex<Item>(
-	items: readonly Item[],
-	listNames: (item: Item) => readonly string[],
-): Steps<NameIndex> {
-	const index: NameIndex = { rowCount: 0, namesByText: new Map(), namesByInitial: new Map() };
-	yield* forEachInSteps(items, (item) => appendRow(index, listNames(item)));
-	return index;
-}
-
-export function appendRow(index: NameIndex, texts: readonly string[]): void {
-	const rowIndex = index.rowCount++;
-	for (const text of texts) {
-		const name = index.namesByText.get(text);
-		if (name) name.rowIndexes.push(rowIndex);
-		else addName(index, text, rowIndex);
-	}
+/** Each row is a list of names. */
+export function buildNameIndex(rows: readonly (readonly string[])[]): NameIndex {
+	const namesByText = new Map<string, IndexedName>();
+	rows.forEach((texts, rowIndex) => {
+		for (const text of texts) {
+			const name = namesByText.get(text) ?? { ...parseName(text), rowIndexes: [] as number[] };
+			name.rowIndexes.push(rowIndex);
+			namesByText.set(text, name);
+		}
+	});
+	const names = [...namesByText.values()];
+	const nameIndexesByInitial: NameIndex["nameIndexesByInitial"] = {};
+	names.forEach(({ searchText }, nameIndex) => {
+		for (const initial of new Set(searchText.match(INITIAL_PATTERN))) {
+			nameIndexesByInitial[initial] ??= [];
+			nameIndexesByInitial[initial].push(nameIndex);
+		}
+	});
+	return { rowCount: rows.length, names, nameIndexesByInitial };
 }
 
 /** Returns a superset of the names that `term` matches. */
-export function listCandidateNames(index: NameIndex, term: SearchTerm): readonly IndexedName[] {
-	return index.namesByInitial.get(term.prefixText.slice(0, INITIAL_LENGTH)) ?? [];
-}
-
-function addName(index: NameIndex, text: string, rowIndex: number): void {
-	const { tokenText, searchText } = parseName(text);
-	const name = { tokenText, searchText, rowIndexes: [rowIndex] };
-	index.namesByText.set(text, name);
-	for (const initial of new Set(searchText.match(INITIAL_PATTERN))) {
-		const names = index.namesByInitial.get(initial);
-		if (names) names.push(name);
-		else index.namesByInitial.set(initial, [name]);
-	}
+export function listCandidateNames(index: NameIndex, term: SearchTerm): IndexedName[] {
+	const nameIndexes = index.nameIndexesByInitial[term.prefixText.slice(0, INITIAL_LENGTH)] ?? [];
+	return nameIndexes.map((nameIndex) => index.names[nameIndex] as IndexedName);
 }

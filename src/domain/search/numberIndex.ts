@@ -1,5 +1,3 @@
-import type { EcuUnit } from "@/domain/catalog/types";
-import { forEachInSteps, type Steps } from "@/domain/library/steps";
 import type { FragmentScores, Scores } from "./scores";
 
 const PADDING = " ";
@@ -12,25 +10,17 @@ export type NumberIndex = {
 	unitIndexes: readonly number[];
 };
 
-export function* buildNumberIndex(
-	units: readonly EcuUnit[],
-	listNumbers: (unit: EcuUnit) => readonly string[],
-): Steps<NumberIndex> {
-	const numbers: string[] = [];
-	const unitIndexes: number[] = [];
-	let recordLength = 0;
-	yield* forEachInSteps(units, (unit, unitIndex) => {
-		for (const number of listNumbers(unit)) {
-			numbers.push(number);
-			unitIndexes.push(unitIndex);
-			recordLength = Math.max(recordLength, number.length + PADDING.length);
-		}
-	});
-	const records: string[] = [];
-	yield* forEachInSteps(numbers, (number) => {
-		records.push(number.padEnd(recordLength, PADDING));
-	});
-	return { text: records.join(""), recordLength, unitIndexes };
+export function buildNumberIndex(numbersByUnitIndex: readonly (readonly string[])[]): NumberIndex {
+	const numbers = numbersByUnitIndex.flat();
+	const maxLength = numbers.reduce((length, number) => Math.max(length, number.length), 0);
+	const recordLength = maxLength + PADDING.length;
+	return {
+		text: numbers.map((number) => number.padEnd(recordLength, PADDING)).join(""),
+		recordLength,
+		unitIndexes: numbersByUnitIndex.flatMap((unitNumbers, unitIndex) =>
+			unitNumbers.map(() => unitIndex),
+		),
+	};
 }
 
 /** Raises the score of each unit whose number contains `fragment`. Returns the match count. */

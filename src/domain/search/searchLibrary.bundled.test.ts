@@ -1,12 +1,11 @@
-import { loadBundledCatalog } from "@test/catalogs";
+import { createSearchIndex, loadBundledCatalog } from "@test/catalogs";
 import fc from "fast-check";
 import { normalizeOemNumber } from "@/domain/catalog/oemNumber";
 import { formatSerial } from "@/domain/serial/serial";
-import { buildSearchIndex } from "./searchIndex";
 import { searchEcus, searchVehicles } from "./searchLibrary";
 
 const catalog = loadBundledCatalog();
-const index = buildSearchIndex(catalog);
+const index = createSearchIndex(catalog);
 
 const listSerials = (units) => units.map((unit) => unit.serial);
 const hasSerial = (serial) => (unit) => unit.serial === serial;

@@ -1,10 +1,9 @@
-import { createTestCatalog, loadFixtureCatalog } from "@test/catalogs";
+import { createSearchIndex, createTestCatalog, loadFixtureCatalog } from "@test/catalogs";
 import { listSupportedUnits } from "@/domain/library/supportedUnits";
-import { buildSearchIndex } from "./searchIndex";
 import { searchEcus, searchSupportedUnits, searchVehicles } from "./searchLibrary";
 
 const catalog = loadFixtureCatalog();
-const fixtureIndex = buildSearchIndex(catalog);
+const fixtureIndex = createSearchIndex(catalog);
 
 const listSerials = (units) => units.map((unit) => unit.serial);
 const listFamilyIds = ({ families }) => families.map((family) => family.id);
@@ -14,7 +13,7 @@ function searchSerials(queryText, index = fixtureIndex) {
 }
 
 function indexUnits(units) {
-	return buildSearchIndex(
+	return createSearchIndex(
 		createTestCatalog({ units: units.map((unit) => ({ familyId: "EDC16U1", ...unit })) }),
 	);
 }
@@ -104,7 +103,7 @@ describe("searchEcus", () => {
 
 	it("lists the families of a make that has no units", () => {
 		const families = [{ id: "EDC7UC31", makes: ["Fendt"] }, { id: "EDC7C1" }];
-		const index = buildSearchIndex(createTestCatalog({ families }));
+		const index = createSearchIndex(createTestCatalog({ families }));
 		expect(listFamilyIds(searchEcus(index, "fendt"))).toEqual(["EDC7UC31"]);
 	});
 });

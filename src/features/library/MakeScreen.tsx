@@ -1,22 +1,22 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import type { ListSection } from "@/components/ui/flattenSections";
-import { getMake, type Make, type VehicleModel } from "@/domain/library/makes";
-import { useCatalog } from "@/stores/CatalogContext";
+import type { Make, VehicleModel } from "@/domain/library/makes";
 import { ModelRow, UnknownModelRow } from "./components/GroupRows";
 import { ListScreen } from "./components/ListScreen";
 import { ListTitle } from "./components/ListTitle";
 import { createSection } from "./createSection";
+import { useMake } from "./hooks/useMake";
 
 export function MakeScreen({ route }: StaticScreenProps<{ make: string }>) {
 	const { t } = useTranslation();
-	const make = getMake(useCatalog(), route.params.make);
+	const make = useMake(route.params.make);
 	const sections: ListSection<VehicleModel | Make>[] = [
 		createSection(t, t("library.sections.models"), make.models),
 		{
 			key: "otherUnits",
 			title: t("library.otherUnits"),
-			items: make.unitsWithoutModel.length > 0 ? [make] : [],
+			items: make.unitIndexesWithoutModel.length > 0 ? [make] : [],
 		},
 	];
 	return (

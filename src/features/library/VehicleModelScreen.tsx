@@ -3,23 +3,25 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { joinDetails } from "@/components/ui/joinDetails";
 import { type GenerationUnit, listGenerations } from "@/domain/library/generations";
-import { listModelUnits } from "@/domain/library/makes";
+import { listModelUnitIndexes } from "@/domain/library/makes";
 import { useCatalog } from "@/stores/CatalogContext";
 import { ListScreen } from "./components/ListScreen";
 import { ListTitle } from "./components/ListTitle";
 import { UnitRow } from "./components/UnitRow";
 import { createSection } from "./createSection";
+import { useMake } from "./hooks/useMake";
 
 type VehicleModelParams = { make: string; model: string | null };
 
 export function VehicleModelScreen({ route }: StaticScreenProps<VehicleModelParams>) {
 	const { t } = useTranslation();
 	const catalog = useCatalog();
-	const { make, model } = route.params;
+	const { model } = route.params;
+	const make = useMake(route.params.make);
 	const generations = useMemo(() => listGenerations(catalog, make, model), [catalog, make, model]);
 	const subtitle = joinDetails([
-		model === null ? t("library.unknownModel") : make,
-		t("library.unitCount", { count: listModelUnits(catalog, make, model).length }),
+		model === null ? t("library.unknownModel") : make.make,
+		t("library.unitCount", { count: listModelUnitIndexes(make, model).length }),
 	]);
 
 	function getSectionTitle(generation: string | null): string {
@@ -29,7 +31,7 @@ export function VehicleModelScreen({ route }: StaticScreenProps<VehicleModelPara
 
 	return (
 		<ListScreen
-			header={<ListTitle title={model ?? make} subtitle={subtitle} />}
+			header={<ListTitle title={model ?? make.make} subtitle={subtitle} />}
 			sections={generations.map(({ generation, units }) =>
 				createSection(t, getSectionTitle(generation), units),
 			)}

@@ -7,7 +7,7 @@ import { Appearance, Linking, Share } from "react-native";
 import type { Services } from "@/services/services";
 import { createFrameSource } from "./camera/createFrameSource";
 import { createStorage } from "./createStorage";
-import { readCatalogAsset } from "./readCatalogAsset";
+import { readCatalogAsset, readSearchIndexAsset } from "./readAssets";
 
 /** Call once, before the first render: it holds the splash screen until `hideSplashScreen`. */
 export function createDeviceServices(): Services {
@@ -16,6 +16,7 @@ export function createDeviceServices(): Services {
 		frameSource: createFrameSource(),
 		storage: createStorage(),
 		readCatalogAsset,
+		readSearchIndexAsset,
 		triggerHaptic: () => {
 			impactAsync(ImpactFeedbackStyle.Medium).catch(console.warn);
 		},

@@ -15,7 +15,7 @@ it("uses no camera API that produces an image", () => {
 });
 
 it("uses the file system only for the catalog", () => {
-	expect(findSourceFiles(/"expo-file-system/)).toEqual(["readCatalogAsset.ts"]);
+	expect(findSourceFiles(/"expo-file-system/)).toEqual(["readAssets.ts"]);
 });
 
 it("uses no network API, nor the translator, which downloads models", () => {

@@ -31,9 +31,10 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 	const serial = getRecordSerial(record);
 	const spokenSerial = serial === null ? t("history.noSerial") : spellSerial(serial);
 	const time = formatTime(i18n, new Date(record.createdAt));
-	const model = describeTarget(t, resolveRecord(catalog, record));
+	const target = resolveRecord(catalog, record);
+	const model = describeTarget(t, target);
 	const matchLabel = t(`catalog.matchKinds.${record.matchKind}`);
-	const badge = <MatchBadge matchKind={record.matchKind} />;
+	const badge = <MatchBadge matchKind={record.matchKind} isOutdated={target.kind === "removed"} />;
 	const isBadgeStacked = isLargeText || (isNarrow && isEditing);
 
 	function openResult() {

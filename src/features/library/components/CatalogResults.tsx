@@ -1,8 +1,6 @@
 import { use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { GroupedList } from "@/components/ui/GroupedList";
-import type { Catalog } from "@/domain/catalog/types";
-import { listMakes } from "@/domain/library/makes";
 import type { SearchIndex } from "@/domain/search/searchIndex";
 import { searchEcus, searchVehicles, type VehicleResults } from "@/domain/search/searchLibrary";
 import { useCatalog } from "@/stores/CatalogContext";
@@ -10,7 +8,7 @@ import { createSection } from "../createSection";
 import { SearchContext } from "../SearchContext";
 import { NoMatches } from "./EmptyResults";
 import { FamilyRow, MakeRow, ModelRow } from "./GroupRows";
-import { PreparingSearch } from "./PreparingSearch";
+import { SearchIndexStatus } from "./SearchIndexStatus";
 import { UnitRow } from "./UnitRow";
 
 const SECTION_KEYS = ["makes", "models", "families", "units"] as const;
@@ -19,18 +17,18 @@ type Results = Partial<VehicleResults>;
 type ResultItem = VehicleResults[keyof VehicleResults][number];
 type CatalogResultsProps = { index: SearchIndex | null; segment: "ecu" | "vehicle" };
 
-/** The list of the ECU or the Vehicle segment. Only a search waits for `index`. */
+/** The list of the ECU or the Vehicle segment. Browsing ECUs does not wait for `index`. */
 export function CatalogResults({ index, segment }: CatalogResultsProps) {
 	const { t } = useTranslation();
 	const catalog = useCatalog();
 	const { queryText, hasTerms } = use(SearchContext);
 	const results = useMemo((): Results | null => {
-		if (!hasTerms) return listAllItems(catalog, segment);
+		if (segment === "ecu" && !hasTerms) return { families: catalog.families, units: catalog.units };
 		if (index === null) return null;
 		return segment === "ecu" ? searchEcus(index, queryText) : searchVehicles(index, queryText);
 	}, [catalog, index, segment, queryText, hasTerms]);
 
-	if (results === null) return <PreparingSearch />;
+	if (results === null) return <SearchIndexStatus />;
 	const sections = SECTION_KEYS.map((key) =>
 		createSection<ResultItem>(t, t(`library.sections.${key}`), results[key] ?? []),
 	);
@@ -43,11 +41,6 @@ export function CatalogResults({ index, segment }: CatalogResultsProps) {
 			renderItem={renderItem}
 		/>
 	);
-}
-
-function listAllItems(catalog: Catalog, segment: CatalogResultsProps["segment"]): Results {
-	if (segment === "vehicle") return { makes: listMakes(catalog) };
-	return { families: catalog.families, units: catalog.units };
 }
 
 function renderItem(item: ResultItem) {

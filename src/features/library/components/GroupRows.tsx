@@ -57,19 +57,19 @@ export function MakeRow({ make: { make, models, unitCount } }: { make: Make }) {
 
 type ModelRowProps = { model: VehicleModel; title: string };
 
-export function ModelRow({ model: { make, model, units }, title }: ModelRowProps) {
+export function ModelRow({ model: { make, model, unitIndexes }, title }: ModelRowProps) {
 	const navigation = useNavigation();
 	return (
 		<GroupRow
 			tile={<IconTile icon={Car} />}
 			title={title}
-			unitCount={units.length}
+			unitCount={unitIndexes.length}
 			onPress={() => navigation.navigate("VehicleModel", { make, model })}
 		/>
 	);
 }
 
-export function UnknownModelRow({ make: { make, unitsWithoutModel } }: { make: Make }) {
+export function UnknownModelRow({ make: { make, unitIndexesWithoutModel } }: { make: Make }) {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	return (
@@ -77,7 +77,7 @@ export function UnknownModelRow({ make: { make, unitsWithoutModel } }: { make: M
 			tile={<IconTile icon={CircleQuestionMark} />}
 			title={t("library.unknownModel")}
 			subtitle={t("library.unknownModelDescription")}
-			unitCount={unitsWithoutModel.length}
+			unitCount={unitIndexesWithoutModel.length}
 			onPress={() => navigation.navigate("VehicleModel", { make, model: null })}
 		/>
 	);

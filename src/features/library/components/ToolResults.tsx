@@ -17,7 +17,7 @@ import { createSection } from "../createSection";
 import { useIsCompactHeight } from "../hooks/useIsCompactHeight";
 import { SearchContext } from "../SearchContext";
 import { EmptyResults, NoMatches } from "./EmptyResults";
-import { PreparingSearch } from "./PreparingSearch";
+import { SearchIndexStatus } from "./SearchIndexStatus";
 import { ToolPicker, type ToolPickerProps } from "./ToolPicker";
 import { UnitRow } from "./UnitRow";
 
@@ -58,7 +58,7 @@ export function ToolResults({ index, selection, onSelect }: ToolResultsProps) {
 			/>
 		);
 	}
-	if (units === null) return <PreparingSearch />;
+	if (units === null) return <SearchIndexStatus />;
 	if (units.length === 0) return <NoMatches segment="tool" header={header} />;
 	const section = createSection(t, joinDetails([labels.tool, labels.mode]), units);
 	const detail = isLargeText ? section.detail : t("library.unitCount", { count: units.length });

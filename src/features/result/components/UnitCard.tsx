@@ -29,7 +29,9 @@ export function UnitCard({ result: { target, serial, record }, onCorrectSerial }
 				<Text variant="sectionLabel" color="textSecondary">
 					{t("catalog.fields.serial")}
 				</Text>
-				{record && <MatchBadge matchKind={record.matchKind} />}
+				{record && (
+					<MatchBadge matchKind={record.matchKind} isOutdated={target.kind === "removed"} />
+				)}
 			</View>
 			<View style={styles.serialLine}>
 				{serial === null ? (

@@ -16,6 +16,9 @@ export const library: typeof en.library = {
 	modelCount_other: "{{count, number}} Modelle",
 	otherVehicles: "+{{vehicleCount}}\u00A0mehr",
 	preparingSearch: "Suche wird vorbereitet …",
+	searchUnavailable: "Suche nicht verfügbar",
+	searchUnavailableDescription:
+		"Der Suchindex konnte nicht geladen werden. Scannen und Eingeben einer Nummer funktionieren weiter.",
 	noMatchesHints: {
 		ecu: "Die Datenbank enthält Bosch-Steuergeräte. Suchen Sie nach Bosch-Nummer, Familie oder OEM-Nummer.",
 		vehicle:

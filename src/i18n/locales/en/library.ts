@@ -14,6 +14,9 @@ export const library = {
 	modelCount_other: "{{count, number}} models",
 	otherVehicles: "+{{vehicleCount}}\u00A0more",
 	preparingSearch: "Preparing search…",
+	searchUnavailable: "Search unavailable",
+	searchUnavailableDescription:
+		"The search index could not be loaded. Scanning and typing a serial still work.",
 	noMatchesHints: {
 		ecu: "The database covers Bosch engine control units. Try a serial, a family or an OEM number.",
 		vehicle:

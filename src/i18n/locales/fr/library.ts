@@ -16,6 +16,9 @@ export const library: typeof en.library = {
 	modelCount_other: "{{count, number}} modèles",
 	otherVehicles: "+{{vehicleCount}}\u00A0de\u00A0plus",
 	preparingSearch: "Préparation de la recherche…",
+	searchUnavailable: "Recherche indisponible",
+	searchUnavailableDescription:
+		"L’index de recherche n’a pas pu être chargé. Le scan et la saisie d’une référence fonctionnent toujours.",
 	noMatchesHints: {
 		ecu: "La base couvre les calculateurs moteur Bosch. Essayez une référence Bosch, une famille ou une référence OEM.",
 		vehicle:

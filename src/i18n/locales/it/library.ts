@@ -16,6 +16,9 @@ export const library: typeof en.library = {
 	modelCount_other: "{{count, number}} modelli",
 	otherVehicles: "+{{vehicleCount}}\u00A0in\u00A0più",
 	preparingSearch: "Preparazione della ricerca…",
+	searchUnavailable: "Ricerca non disponibile",
+	searchUnavailableDescription:
+		"Impossibile caricare l’indice di ricerca. Scansione e digitazione del codice funzionano ancora.",
 	noMatchesHints: {
 		ecu: "Il database contiene centraline motore Bosch. Prova con un codice Bosch, una famiglia o un codice OEM.",
 		vehicle:
