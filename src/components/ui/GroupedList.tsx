@@ -1,5 +1,5 @@
-import { LegendList } from "@legendapp/list/react-native";
-import { type ReactElement, useMemo, useState } from "react";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { type ReactElement, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { radii, SCREEN_MARGIN, spacing } from "@/theme/layout";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
@@ -19,8 +19,11 @@ const OPEN_KEYBOARD_PROPS = {
 
 type GroupedListProps<Item> = {
 	sections: readonly ListSection<Item>[];
-	getItemKey: (item: Item, index: number) => string;
+	/** Defaults to the index, so that new items re-render the rows instead of mounting new ones. */
+	getItemKey?: (item: Item, index: number) => string;
 	renderItem: (item: Item) => ReactElement;
+	/** A change of this value, such as a new query, returns the list to its top. */
+	resetKey?: string;
 	/** Scrolls with the list. */
 	header?: ReactElement;
 	footer?: ReactElement;
@@ -28,11 +31,12 @@ type GroupedListProps<Item> = {
 	bottomInset?: number;
 };
 
-/** A virtualized list that draws each section as a card. Change its `key` to return to the top. */
+/** A virtualized list that draws each section as a card. */
 export function GroupedList<Item>({
 	sections,
-	getItemKey,
+	getItemKey = getIndexKey,
 	renderItem,
+	resetKey,
 	header,
 	footer,
 	bottomInset = 0,
@@ -44,6 +48,13 @@ export function GroupedList<Item>({
 		() => flattenSections(sections, getItemKey, maxItemCount),
 		[sections, getItemKey, maxItemCount],
 	);
+
+	const listRef = useRef<LegendListRef>(null);
+	useEffect(() => {
+		if (resetKey === undefined) return;
+		listRef.current?.scrollToOffset({ offset: 0, animated: false });
+		setMaxItemCount(PAGE_ITEM_COUNT);
+	}, [resetKey]);
 
 	function appendPage() {
 		const itemCount = sections.reduce((sum, section) => sum + section.items.length, 0);
@@ -67,6 +78,7 @@ export function GroupedList<Item>({
 			keyExtractor={(entry) => entry.key}
 			getItemType={(entry) => entry.type}
 			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+			drawDistance={2 * ESTIMATED_ROW_HEIGHT}
 			recycleItems={false}
 			onEndReached={appendPage}
 			onEndReachedThreshold={3}
@@ -81,6 +93,10 @@ export function GroupedList<Item>({
 			}}
 		/>
 	);
+}
+
+function getIndexKey(_item: unknown, index: number): string {
+	return String(index);
 }
 
 type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactElement };

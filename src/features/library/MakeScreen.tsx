@@ -25,7 +25,6 @@ export function MakeScreen({ route }: StaticScreenProps<{ make: string }>) {
 				<ListTitle title={make.make} subtitle={t("library.unitCount", { count: make.unitCount })} />
 			}
 			sections={sections}
-			getItemKey={(_item, index) => String(index)}
 			renderItem={renderItem}
 		/>
 	);

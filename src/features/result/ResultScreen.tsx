@@ -35,7 +35,6 @@ export function ResultScreen({ route }: StaticScreenProps<ResultParams>) {
 					/>
 				}
 				sections={[vehicleSection]}
-				getItemKey={(_vehicle, index) => String(index)}
 				renderItem={(vehicle) => <VehicleRow vehicle={vehicle} />}
 				footer={target.kind === "unit" ? <OemNumberList unit={target.unit} /> : undefined}
 			/>

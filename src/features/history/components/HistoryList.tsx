@@ -48,7 +48,7 @@ export function HistoryList() {
 			</View>
 			{hasMatches ? (
 				<GroupedList
-					key={query}
+					resetKey={query}
 					header={keepHistory ? undefined : <HistoryOffBanner />}
 					sections={sections}
 					getItemKey={(record) => record.id}

@@ -33,14 +33,7 @@ export function CatalogResults({ index, segment }: CatalogResultsProps) {
 		createSection<ResultItem>(t, t(`library.sections.${key}`), results[key] ?? []),
 	);
 	if (sections.every(({ items }) => items.length === 0)) return <NoMatches segment={segment} />;
-	return (
-		<GroupedList
-			key={queryText}
-			sections={sections}
-			getItemKey={(_item, itemIndex) => String(itemIndex)}
-			renderItem={renderItem}
-		/>
-	);
+	return <GroupedList resetKey={queryText} sections={sections} renderItem={renderItem} />;
 }
 
 function renderItem(item: ResultItem) {

@@ -64,10 +64,9 @@ export function ToolResults({ index, selection, onSelect }: ToolResultsProps) {
 	const detail = isLargeText ? section.detail : t("library.unitCount", { count: units.length });
 	return (
 		<GroupedList
-			key={queryText}
+			resetKey={queryText}
 			header={header}
 			sections={[{ ...section, detail }]}
-			getItemKey={(unit) => unit.serial}
 			renderItem={renderUnit}
 		/>
 	);
