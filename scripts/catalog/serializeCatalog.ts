@@ -97,7 +97,9 @@ function createVehicle(row: Row<"vehicles">): Vehicle {
 /** Identifies a vehicle. Case and accents only break ties, so "Škoda" sorts before "Smart". */
 function getVehicleSortKey(row: Row<"vehicles">): string {
 	const fields = Object.values(createVehicle(row)).join("\0");
-	return `${foldText(fields)}\0${fields}`;
+	// Padded, so that the Audi 80 sorts before the Audi 100.
+	const paddedFields = foldText(fields).replace(/\d+/g, (digits) => digits.padStart(5, "0"));
+	return `${paddedFields}\0${fields}`;
 }
 
 function collectVehicles(rows: readonly Row<"vehicles">[]) {

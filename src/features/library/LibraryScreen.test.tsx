@@ -47,6 +47,12 @@ function setKeyboardHeight(height) {
 afterEach(() => setKeyboardHeight(0));
 
 describe("ECU segment", () => {
+	it("lists the units by serial", async () => {
+		const app = await openLibrary();
+		await app.selectOption("Units");
+		expect(listSerials().slice(0, 2)).toEqual(["0261207952", "0261S04390"]);
+	});
+
 	it("lists families with their type, makes and unit count", async () => {
 		await openLibrary();
 		const name = "EDC16U34, 2 units, Diesel ECU · Škoda, Volkswagen";

@@ -119,7 +119,7 @@ describe("Not found", () => {
 		await scanLabel(NOT_FOUND_LABEL);
 		pressButton("Search the Library by family");
 		expect(
-			screen.getByRole("searchbox", { name: "Serial, family or OEM number" }),
+			await screen.findByRole("searchbox", { name: "Serial, family or OEM number" }),
 		).toBeOnTheScreen();
 	});
 });

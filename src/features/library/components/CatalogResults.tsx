@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { SearchIndex } from "@/domain/search/searchIndex";
 import { searchEcus, searchVehicles, type VehicleResults } from "@/domain/search/searchLibrary";
-import { useCatalog } from "@/stores/CatalogContext";
 import { createSection } from "../createSection";
 import { SearchContext } from "../SearchContext";
+import { EcuBrowser } from "./EcuBrowser";
 import { NoMatches } from "./EmptyResults";
 import { FamilyRow, MakeRow, ModelRow } from "./GroupRows";
 import { SearchIndexStatus } from "./SearchIndexStatus";
@@ -17,17 +17,16 @@ type Results = Partial<VehicleResults>;
 type ResultItem = VehicleResults[keyof VehicleResults][number];
 type CatalogResultsProps = { index: SearchIndex | null; segment: "ecu" | "vehicle" };
 
-/** The list of the ECU or the Vehicle segment. Browsing ECUs does not wait for `index`. */
+/** The list of the ECU or the Vehicle segment. */
 export function CatalogResults({ index, segment }: CatalogResultsProps) {
 	const { t } = useTranslation();
-	const catalog = useCatalog();
 	const { queryText, hasTerms } = use(SearchContext);
 	const results = useMemo((): Results | null => {
-		if (segment === "ecu" && !hasTerms) return { families: catalog.families, units: catalog.units };
 		if (index === null) return null;
 		return segment === "ecu" ? searchEcus(index, queryText) : searchVehicles(index, queryText);
-	}, [catalog, index, segment, queryText, hasTerms]);
+	}, [index, segment, queryText]);
 
+	if (segment === "ecu" && !hasTerms) return <EcuBrowser />;
 	if (results === null) return <SearchIndexStatus />;
 	const sections = SECTION_KEYS.map((key) =>
 		createSection<ResultItem>(t, t(`library.sections.${key}`), results[key] ?? []),

@@ -9,6 +9,7 @@ import { joinDetails } from "@/components/ui/joinDetails";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import type { EcuFamily } from "@/domain/catalog/types";
+import { countFamilyUnits } from "@/domain/library/families";
 import type { Make, VehicleModel } from "@/domain/library/makes";
 import { useCatalog } from "@/stores/CatalogContext";
 import { useLayoutClass } from "@/theme/useLayoutClass";
@@ -28,7 +29,7 @@ export function FamilyRow({ family }: { family: EcuFamily }) {
 				t(`catalog.fuels.${family.fuel}`),
 				family.makes.join(", "),
 			])}
-			unitCount={catalog.unitsByFamilyId.get(family.id)?.length ?? 0}
+			unitCount={countFamilyUnits(catalog, family)}
 			onPress={() => navigation.navigate("Family", { familyId: family.id })}
 		/>
 	);

@@ -9,6 +9,7 @@ export const library: typeof en.library = {
 		tool: "Steuergeräte filtern",
 	},
 	sections: { makes: "Marken", models: "Modelle", families: "Familien", units: "Steuergeräte" },
+	sortOrders: { families: "Größte zuerst", units: "Nach Nummer" },
 	itemCount: "{{itemCount, number}}",
 	unitCount_one: "{{count, number}} Steuergerät",
 	unitCount_other: "{{count, number}} Steuergeräte",

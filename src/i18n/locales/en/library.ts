@@ -7,6 +7,7 @@ export const library = {
 		tool: "Filter supported units",
 	},
 	sections: { makes: "Makes", models: "Models", families: "Families", units: "Units" },
+	sortOrders: { families: "Most units first", units: "By serial" },
 	itemCount: "{{itemCount, number}}",
 	unitCount_one: "{{count, number}} unit",
 	unitCount_other: "{{count, number}} units",

@@ -9,6 +9,7 @@ export const library: typeof en.library = {
 		tool: "Filtrer les calculateurs",
 	},
 	sections: { makes: "Marques", models: "Modèles", families: "Familles", units: "Calculateurs" },
+	sortOrders: { families: "Par taille", units: "Par référence" },
 	itemCount: "{{itemCount, number}}",
 	unitCount_one: "{{count, number}} calculateur",
 	unitCount_other: "{{count, number}} calculateurs",

@@ -9,6 +9,7 @@ export const library: typeof en.library = {
 		tool: "Filtra le centraline",
 	},
 	sections: { makes: "Marche", models: "Modelli", families: "Famiglie", units: "Centraline" },
+	sortOrders: { families: "Per dimensione", units: "Per codice" },
 	itemCount: "{{itemCount, number}}",
 	unitCount_one: "{{count, number}} centralina",
 	unitCount_other: "{{count, number}} centraline",
