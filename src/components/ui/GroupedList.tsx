@@ -10,7 +10,8 @@ import { useKeyboardHeight } from "./useKeyboardHeight";
 
 /** LegendList does work for each entry on each data change, so it receives them in pages. */
 const PAGE_ITEM_COUNT = 100;
-const ESTIMATED_ROW_HEIGHT = 64;
+/** LegendList sizes its pool of containers from this, so it errs low. Headings count as rows. */
+const ESTIMATED_ROW_HEIGHT = 52;
 /** Scrolling closes the keyboard, and the first tap on a row presses that row. */
 const OPEN_KEYBOARD_PROPS = {
 	keyboardDismissMode: "on-drag",

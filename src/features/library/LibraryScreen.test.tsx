@@ -123,7 +123,7 @@ describe("ECU segment", () => {
 			await app.pressButton("Search the Library by family");
 			expect(screen.getByRole("radio", { name: "ECU" })).toBeChecked();
 			expect(screen.getByRole("searchbox")).toHaveDisplayValue("");
-			expect(screen.getByRole("heading", { name: "Families" })).toBeOnTheScreen();
+			expect(screen.getByRole("heading", { name: "Most units first" })).toBeOnTheScreen();
 		}
 	});
 });
