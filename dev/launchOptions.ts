@@ -10,7 +10,7 @@ export const PHONES = {
 	"390x844": { width: 390, height: 844, topInset: 47, bottomInset: 34 },
 	"430x932": { width: 430, height: 932, topInset: 59, bottomInset: 34 },
 };
-export type PhoneSize = keyof typeof PHONES;
+type PhoneSize = keyof typeof PHONES;
 export type Phone = (typeof PHONES)[PhoneSize];
 export const PHONE_SIZES = Object.keys(PHONES) as PhoneSize[];
 

@@ -1,25 +1,40 @@
-import { spawnSync } from "node:child_process";
+import { spawn, spawnSync } from "node:child_process";
+import { once } from "node:events";
 import { existsSync } from "node:fs";
 import path from "node:path";
 import { FIXTURE_CATALOG_DIRECTORY } from "@test/catalogs";
 import { createDirectory, createIncludeDirectory } from "@test/fixtures/catalog/tableDirectories";
 
-/** Builds the fixture with one included directory per line of units.csv. */
-function runBuild(...unitLines) {
-	const outputFile = path.join(createDirectory(), "catalog.jsondb");
-	const commandArguments = [
-		require.resolve("tsx/cli"),
-		path.join(__dirname, "buildCatalog.ts"),
-		`--data=${FIXTURE_CATALOG_DIRECTORY}`,
-		`--output=${outputFile}`,
-		...unitLines.map((line) => `--include=${createIncludeDirectory({ "units.csv": line })}`),
-	];
-	const result = spawnSync(process.execPath, commandArguments, { encoding: "utf8" });
-	return { ...result, hasOutputFile: existsSync(outputFile) };
+const NODE_ARGUMENTS = [
+	"--import=tsx",
+	path.join(__dirname, "buildCatalog.ts"),
+	`--data=${FIXTURE_CATALOG_DIRECTORY}`,
+	"--output=catalog.jsondb",
+];
+
+/** Returns the environment that npm gives a script when it is called in `callerDirectory`. */
+function createNpmEnvironment(callerDirectory) {
+	return { ...process.env, INIT_CWD: callerDirectory };
+}
+
+function runBuild(includeDirectories, callerDirectory = createDirectory()) {
+	const includeArguments = includeDirectories.map((directory) => `--include=${directory}`);
+	const result = spawnSync(process.execPath, [...NODE_ARGUMENTS, ...includeArguments], {
+		encoding: "utf8",
+		env: createNpmEnvironment(callerDirectory),
+	});
+	return { ...result, hasOutputFile: existsSync(path.join(callerDirectory, "catalog.jsondb")) };
+}
+
+function createUnitsDirectory(line) {
+	return createIncludeDirectory({ "units.csv": line });
 }
 
 it("writes the asset and prints the coverage of all directories", () => {
-	const result = runBuild("0281039774,EDC17C46,,,", "0281039775,EDC16C39,,1269277,");
+	const result = runBuild([
+		createUnitsDirectory("0281039774,EDC17C46,,,"),
+		createUnitsDirectory("0281039775,EDC16C39,,1269277,"),
+	]);
 	expect(result).toMatchObject({ status: 0, hasOutputFile: true });
 	expect(result.stdout).toContain("16 units");
 	expect(result.stdout).toMatch(/With a vehicle model +75\.0%/);
@@ -28,9 +43,26 @@ it("writes the asset and prints the coverage of all directories", () => {
 });
 
 it("prints the problems on stderr and exits with code 1", () => {
-	const result = runBuild("281039774,EDC17C46,,,");
+	const result = runBuild([createUnitsDirectory("281039774,EDC17C46,,,")]);
 	expect(result).toMatchObject({ status: 1, stdout: "", hasOutputFile: false });
 	expect(result.stderr).toMatch(
 		/line 2, column serial.*\nThe catalog was not built: 1 problem\.\n$/,
 	);
+});
+
+it("resolves relative paths against the caller's directory", () => {
+	const result = runBuild(["."], createUnitsDirectory("0281039774,EDC17C46,,,"));
+	expect(result).toMatchObject({
+		stdout: expect.stringContaining("15 units"),
+		hasOutputFile: true,
+	});
+});
+
+it("succeeds when the reader of stdout closes the pipe", async () => {
+	const child = spawn(process.execPath, NODE_ARGUMENTS, {
+		env: createNpmEnvironment(createDirectory()),
+	});
+	child.stdout.destroy();
+	const [exitCode] = await once(child, "exit");
+	expect(exitCode).toBe(0);
 });

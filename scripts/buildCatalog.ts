@@ -1,8 +1,8 @@
 import { parseArgs } from "node:util";
 import { parseCatalog } from "@/domain/catalog/parseCatalog";
-import { CATALOG_OPTIONS } from "./catalog/catalogOptions";
+import { CATALOG_OPTIONS, getCatalogDirectories } from "./catalog/catalogOptions";
 import { formatCoverage } from "./catalog/formatCoverage";
-import { writeCatalogAsset } from "./catalog/writeCatalogAsset";
+import { writeCatalogAssets } from "./catalog/writeCatalogAssets";
 import { runCommand } from "./runCommand";
 
 const USAGE =
@@ -14,9 +14,8 @@ runCommand(() => {
 	});
 	if (values.help) return console.log(USAGE);
 
-	const assetTexts = writeCatalogAsset({
-		dataDirectory: values.data,
-		includeDirectories: values.include,
+	const assetTexts = writeCatalogAssets({
+		...getCatalogDirectories(values),
 		outputFile: values.output,
 	});
 	console.log(formatCoverage(parseCatalog(assetTexts.catalog)));

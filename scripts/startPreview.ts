@@ -1,8 +1,8 @@
 import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { spawnDevServer } from "@dev/browser/expoSubprocess";
-import { CATALOG_OPTIONS } from "./catalog/catalogOptions";
-import { writeCatalogAsset } from "./catalog/writeCatalogAsset";
+import { CATALOG_OPTIONS, getCatalogDirectories } from "./catalog/catalogOptions";
+import { writeCatalogAssets } from "./catalog/writeCatalogAssets";
 import { runCommand } from "./runCommand";
 
 runCommand(async () => {
@@ -10,7 +10,7 @@ runCommand(async () => {
 		options: { ...CATALOG_OPTIONS, port: { type: "string", default: "8081" } },
 	});
 	if (!/^\d+$/.test(values.port)) throw new Error(`--port "${values.port}" is not a number`);
-	writeCatalogAsset({ dataDirectory: values.data, includeDirectories: values.include });
+	writeCatalogAssets(getCatalogDirectories(values));
 	const server = spawnDevServer(values.port, "inherit");
 	// A signal that reaches only this process would otherwise leave the server running.
 	for (const signal of ["SIGINT", "SIGTERM"] as const)

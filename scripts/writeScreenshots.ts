@@ -6,7 +6,7 @@ import { exportProductionBuild, serveProductionBuild } from "@dev/browser/produc
 import type { RunningServer } from "@dev/browser/startDevServer";
 import { APPEARANCES, parseLaunchOptions } from "@dev/launchOptions";
 import type { Browser } from "playwright-core";
-import { writeCatalogAsset } from "./catalog/writeCatalogAsset";
+import { writeCatalogAssets } from "./catalog/writeCatalogAssets";
 import { runCommand } from "./runCommand";
 import { captureState } from "./screenshots/captureState";
 import { RESULT_STATES } from "./screenshots/resultStates";
@@ -45,7 +45,7 @@ function parseCommandLine() {
 
 async function startServer(url: string | undefined): Promise<RunningServer> {
 	if (url !== undefined) return { url, stop: async () => {} };
-	writeCatalogAsset();
+	writeCatalogAssets();
 	return serveProductionBuild(exportProductionBuild());
 }
 

@@ -1,10 +1,10 @@
 import { once } from "node:events";
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { tmpdir } from "node:os";
 import path from "node:path";
 import { runSubprocess } from "@scripts/native/subprocess";
+import { withTemporaryDirectory } from "@scripts/withTemporaryDirectory";
 import { APP_PATH } from "../launchOptions";
 import { createDevEntrySubprocess } from "./expoSubprocess";
 import type { RunningServer } from "./startDevServer";
@@ -20,14 +20,11 @@ export type ProductionBuild = Map<string, Buffer | string>;
 
 /** Bundles the development entry in production mode. The catalog asset must exist. */
 export function exportProductionBuild({ isMinified = true } = {}): ProductionBuild {
-	const outputDirectory = mkdtempSync(path.join(tmpdir(), "benchtag-web-"));
-	const args = ["export", "--platform", "web", "--output-dir", outputDirectory];
-	try {
+	return withTemporaryDirectory((outputDirectory) => {
+		const args = ["export", "--platform", "web", "--output-dir", outputDirectory];
 		runSubprocess(createDevEntrySubprocess(isMinified ? args : [...args, "--no-minify"]));
 		return readFiles(outputDirectory);
-	} finally {
-		rmSync(outputDirectory, { recursive: true, force: true });
-	}
+	});
 }
 
 function readFiles(directory: string): ProductionBuild {

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as sleep } from "node:timers/promises";
-import { writeCatalogAsset } from "@scripts/catalog/writeCatalogAsset";
+import { writeCatalogAssets } from "@scripts/catalog/writeCatalogAssets";
 import { spawnDevServer } from "./expoSubprocess";
 
 /** Covers the first bundle with a cold Metro cache on a slow machine. */
@@ -12,7 +12,7 @@ export type RunningServer = { url: string; stop: () => Promise<void> };
 
 /** Starts the development entry on a free loopback port, and resolves once its bundle is built. */
 export async function startDevServer(): Promise<RunningServer> {
-	writeCatalogAsset();
+	writeCatalogAssets();
 	const port = await findFreePort();
 	const url = `http://localhost:${port}`;
 	const child = spawnDevServer(String(port), ["ignore", "pipe", "pipe"]);

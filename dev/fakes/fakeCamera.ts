@@ -14,7 +14,7 @@ const TRIPLE_CAMERA_LENSES: LensCapabilities[] = [
 ];
 
 /** "fails" calls `onFailure`. "throws" raises an exception, which reaches the error boundary. */
-export type CameraStartBehavior = "starts" | "fails" | "neverStarts" | "throws";
+type CameraStartBehavior = "starts" | "fails" | "neverStarts" | "throws";
 
 export type FakeCameraOptions = {
 	permission?: CameraPermission;

@@ -1,10 +1,8 @@
 import path from "node:path";
 
-const PROJECT_DIRECTORY = path.resolve(__dirname, "../..");
-
-export const DEFAULT_DATA_DIRECTORY = path.join(PROJECT_DIRECTORY, "data");
+export const DEFAULT_DATA_DIRECTORY = path.join(__dirname, "../../data");
 /** Metro would inline a ".json" file into the bundle. It ships ".jsondb" as a file asset. */
-export const DEFAULT_ASSET_FILE = path.join(PROJECT_DIRECTORY, "assets/generated/catalog.jsondb");
+export const DEFAULT_ASSET_FILE = path.join(__dirname, "../../assets/generated/catalog.jsondb");
 
 /** Returns "catalog_search.jsondb" for "catalog.jsondb", in the same directory. */
 export function getSearchIndexFile(assetFile: string): string {
@@ -24,3 +22,11 @@ export type CatalogDirectories = {
 	/** Each holds a subset of the tables. A later directory takes precedence. */
 	includeDirectories?: readonly string[];
 };
+
+/** `values` is the result of `parseArgs` with `CATALOG_OPTIONS`. */
+export function getCatalogDirectories(values: {
+	data?: string;
+	include?: string[];
+}): CatalogDirectories {
+	return { dataDirectory: values.data, includeDirectories: values.include };
+}

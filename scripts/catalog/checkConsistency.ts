@@ -1,6 +1,6 @@
 import { CONNECTION_MODES } from "@/domain/catalog/types";
 import { DIESEL_PREFIXES } from "@/domain/serial/serial";
-import { groupByKey } from "./groupByKey";
+import { groupByKey } from "../groupByKey";
 import { createCellProblem, type ParsedRow, type ParsedTables } from "./parsedRow";
 import { formatLocation, type Problem } from "./problems";
 

@@ -1,5 +1,5 @@
-import { foldText } from "./foldText";
-import { groupByKey } from "./groupByKey";
+import { foldSearchText } from "@/domain/search/searchText";
+import { groupByKey } from "../groupByKey";
 import { createCellProblem, type ParsedTables, type RawRow } from "./parsedRow";
 import { formatLocation, type Problem } from "./problems";
 
@@ -40,7 +40,7 @@ function listOccurrences(
 
 function groupSimilarNames(occurrences: readonly Occurrence[]): Occurrence[][] {
 	const getKey = ({ name, scope }: Occurrence) =>
-		`${scope}\0${foldText(name).replace(/[ .-]/g, "")}`;
+		`${scope}\0${foldSearchText(name).replace(/[ .-]/g, "")}`;
 	return [...groupByKey(occurrences, getKey).values()];
 }
 

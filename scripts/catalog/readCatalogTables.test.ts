@@ -194,6 +194,11 @@ describe("directories", () => {
 		expect(problems).toEqual(matchProblems("absent: is not a directory"));
 	});
 
+	it("reports a missing data directory once, not for each table", () => {
+		const problems = listProblems({ dataDirectory: path.join(createDirectory(), "absent") });
+		expect(problems).toEqual(matchProblems("absent: is not a directory"));
+	});
+
 	it("rejects a directory without a table", () => {
 		expect(listFileProblems({ "README.md": "" })).toEqual(matchProblems("holds no table"));
 	});

@@ -16,7 +16,12 @@ export function readCatalogTables({
 	dataDirectory = DEFAULT_DATA_DIRECTORY,
 	includeDirectories = [],
 }: CatalogDirectories = {}): CatalogTables {
-	const listings = [dataDirectory, ...includeDirectories].map(listTableFiles);
+	const dataListing = listTableFiles(dataDirectory);
+	const listings = [dataListing, ...includeDirectories.map(listTableFiles)];
+	const directoryProblems = listings.flatMap((listing) => listing.problems);
+	// A wrong dataDirectory would otherwise also be reported as six missing tables.
+	if (dataListing.files.length === 0) throw new Error(formatProblems(directoryProblems));
+
 	const files = [...new Set(listings.flatMap((listing) => listing.files))];
 	const tables: ParsedTables = {
 		meta: readRequiredTable("meta", files, dataDirectory),
@@ -27,7 +32,7 @@ export function readCatalogTables({
 		tool_support: readRequiredTable("tool_support", files, dataDirectory),
 	};
 	const problems = [
-		...listings.flatMap((listing) => listing.problems),
+		...directoryProblems,
 		...Object.values(tables).flatMap((table) => table.problems),
 		...checkReferences(tables),
 		...checkConsistency(tables),

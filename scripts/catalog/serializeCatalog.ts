@@ -14,8 +14,8 @@ import type {
 	ToolSupport,
 	Vehicle,
 } from "@/domain/catalog/types";
-import { foldText } from "./foldText";
-import { groupByKey } from "./groupByKey";
+import { foldSearchText } from "@/domain/search/searchText";
+import { groupByKey } from "../groupByKey";
 import type { CatalogTables, Row } from "./tables";
 
 /** These sources imply support without stating it. */
@@ -98,7 +98,7 @@ function createVehicle(row: Row<"vehicles">): Vehicle {
 function getVehicleSortKey(row: Row<"vehicles">): string {
 	const fields = Object.values(createVehicle(row)).join("\0");
 	// Padded, so that the Audi 80 sorts before the Audi 100.
-	const paddedFields = foldText(fields).replace(/\d+/g, (digits) => digits.padStart(5, "0"));
+	const paddedFields = foldSearchText(fields).replace(/\d+/g, (digits) => digits.padStart(5, "0"));
 	return `${paddedFields}\0${fields}`;
 }
 

@@ -6,7 +6,7 @@ const SCROLL_STEP_PX = 300;
 const SCROLL_INTERVAL_MS = 150;
 const MAX_SCROLL_STEP_COUNT = 60;
 
-export type Step = (app: AppDriver) => Promise<unknown>;
+type Step = (app: AppDriver) => Promise<unknown>;
 
 export type ScreenState = {
 	/** The start of the file name. */

@@ -14,7 +14,7 @@ export const FUELS = ["diesel", "petrol", "gas"] as const;
 export type Fuel = (typeof FUELS)[number];
 
 export const CAUTIONS = ["locked_from_2020", "tuning_protection"] as const;
-export type Caution = (typeof CAUTIONS)[number];
+type Caution = (typeof CAUTIONS)[number];
 
 export const EVIDENCE_TYPES = [
 	"maker_list",

@@ -1,9 +1,9 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import type { AppDriver } from "@dev/browser/appDriver";
+import { FIRST_FRAME_MARK } from "@dev/camera/replay";
 import type { CDPSession, Page } from "playwright-core";
-import type { AppDriver } from "../browser/appDriver";
-import { FIRST_FRAME_MARK } from "../camera/replay";
 import { PAGE_PROBE_SCRIPT } from "./pageProbe";
 import { listTimedSteps, type TimedStep } from "./steps";
 
@@ -58,7 +58,7 @@ export async function measureScreens(
 	return timings;
 }
 
-/** Restarts the app for a keystroke that does not wait until the search index is built. */
+/** Restarts the app, for a keystroke that is sent while the search index may still be loading. */
 async function prepareEarlySearch(app: AppDriver): Promise<TimedStep> {
 	await startApp(app);
 	await app.openTab("library");

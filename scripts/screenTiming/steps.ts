@@ -1,5 +1,5 @@
+import type { AppDriver } from "@dev/browser/appDriver";
 import type { Locator } from "playwright-core";
-import type { AppDriver } from "../browser/appDriver";
 
 export type TimedStep = {
 	name: string;

@@ -1,16 +1,16 @@
-import { readdirSync, readFileSync } from "node:fs";
+import fs from "node:fs";
 import path from "node:path";
 import { FIXTURE_CATALOG_DIRECTORY, readFixtureCatalogAsset } from "@test/catalogs";
 import { copyFixtureTables, createDirectory } from "@test/fixtures/catalog/tableDirectories";
 import { formatSerial } from "@/domain/serial/serial";
-import { writeCatalogAsset } from "./writeCatalogAsset";
+import { writeCatalogAssets } from "./writeCatalogAssets";
 
 const SERIAL_PATTERN = /\b02[68]1\w{6}\b/g;
 
 function buildAsset(dataDirectory) {
 	const outputFile = path.join(createDirectory(), "generated/catalog.jsondb");
-	writeCatalogAsset({ dataDirectory, outputFile });
-	return readFileSync(outputFile, "utf8");
+	writeCatalogAssets({ dataDirectory, outputFile });
+	return fs.readFileSync(outputFile, "utf8");
 }
 
 function editRows(editCells) {
@@ -56,20 +56,59 @@ it.each([
 it("replaces the previous asset and leaves no temporary file", () => {
 	const outputDirectory = createDirectory({ "catalog.jsondb": "previous" });
 	const outputFile = path.join(outputDirectory, "catalog.jsondb");
-	writeCatalogAsset({ dataDirectory: FIXTURE_CATALOG_DIRECTORY, outputFile });
-	expect(readFileSync(outputFile, "utf8")).toBe(readFixtureCatalogAsset());
-	expect(readdirSync(outputDirectory)).toEqual(["catalog.jsondb", "catalog_search.jsondb"]);
+	writeCatalogAssets({ dataDirectory: FIXTURE_CATALOG_DIRECTORY, outputFile });
+	expect(fs.readFileSync(outputFile, "utf8")).toBe(readFixtureCatalogAsset());
+	expect(fs.readdirSync(outputDirectory)).toEqual(["catalog.jsondb", "catalog_search.jsondb"]);
 });
 
-it("keeps the previous asset when the tables are invalid", () => {
-	const outputFile = path.join(createDirectory({ "catalog.jsondb": "previous" }), "catalog.jsondb");
-	const dataDirectory = copyFixtureTables((text) => text.replace("diesel", "coal"));
-	expect(() => writeCatalogAsset({ dataDirectory, outputFile })).toThrow("coal");
-	expect(readFileSync(outputFile, "utf8")).toBe("previous");
+describe("a failed build", () => {
+	const PREVIOUS_FILES = { "catalog.jsondb": "catalog", "catalog_search.jsondb": "index" };
+	let outputFile;
+
+	beforeEach(() => {
+		outputFile = path.join(createDirectory(PREVIOUS_FILES), "catalog.jsondb");
+	});
+	afterEach(() => jest.restoreAllMocks());
+
+	function readOutputFiles() {
+		const directory = path.dirname(outputFile);
+		return Object.fromEntries(
+			fs
+				.readdirSync(directory)
+				.map((name) => [name, fs.readFileSync(path.join(directory, name), "utf8")]),
+		);
+	}
+
+	it("keeps both previous assets when the tables are invalid", () => {
+		const dataDirectory = copyFixtureTables((text) => text.replace("diesel", "coal"));
+		expect(() => writeCatalogAssets({ dataDirectory, outputFile })).toThrow("coal");
+		expect(readOutputFiles()).toEqual(PREVIOUS_FILES);
+	});
+
+	it("keeps both previous assets when the search index cannot be written", () => {
+		const { writeFileSync } = fs;
+		jest
+			.spyOn(fs, "writeFileSync")
+			.mockImplementationOnce(writeFileSync)
+			.mockImplementationOnce(() => {
+				throw new Error("ENOSPC");
+			});
+		const dataDirectory = FIXTURE_CATALOG_DIRECTORY;
+		expect(() => writeCatalogAssets({ dataDirectory, outputFile })).toThrow("ENOSPC");
+		expect(readOutputFiles()).toEqual(PREVIOUS_FILES);
+	});
+});
+
+it.each([
+	["an existing directory", ""],
+	["a new directory", "/generated/"],
+])("rejects %s as the output file", (_description, suffix) => {
+	const outputFile = createDirectory() + suffix;
+	expect(() => writeCatalogAssets({ outputFile })).toThrow("is a directory, expected a file");
 });
 
 it("refuses to overwrite a source table", () => {
 	const dataDirectory = copyFixtureTables();
 	const outputFile = path.join(dataDirectory, "units.csv");
-	expect(() => writeCatalogAsset({ dataDirectory, outputFile })).toThrow("source table");
+	expect(() => writeCatalogAssets({ dataDirectory, outputFile })).toThrow("source table");
 });
