@@ -24,18 +24,13 @@ function isGenericNameOf(name: string, familyId: string): boolean {
 	return familyId.startsWith(name) && !/^\d\d/.test(familyId.slice(name.length - 1));
 }
 
-/** Allows a lost end ("EDC17C1" for EDC17C10) and an 8 for a zero ("EDC17C18"). */
-function isMisreadNameOf(name: string, familyId: string): boolean {
-	return [...name].every(
-		(character, index) =>
-			character === familyId[index] || (character === "8" && familyId[index] === "0"),
-	);
-}
-
-/** Returns true when the label's family rules `unit` out, even as a candidate. */
+/**
+ * Returns true when the label's family rules `unit` out, even as a candidate. A name that may be
+ * truncated ("EDC17C1" for EDC17C10) does not.
+ */
 export function isExcludedByFamily(unit: EcuUnit, { familyId }: LabelEvidence): boolean {
 	if (familyId === null) return false;
-	return !isMisreadNameOf(familyId, unit.familyId) && !isGenericNameOf(unit.familyId, familyId);
+	return !unit.familyId.startsWith(familyId) && !isGenericNameOf(unit.familyId, familyId);
 }
 
 /** Returns the fact on the label that contradicts `unit`, or null. */

@@ -64,26 +64,26 @@ describe("lookupSerial", () => {
 });
 
 describe("lookupUnsettledReading", () => {
-	it("suggests the reading's own unit and the voted ones instead of returning Exact", () => {
-		expect(
-			lookupUnsettledReading(catalog, createReading("0281017946"), ["0281018510"], NO_EVIDENCE),
-		).toMatchObject({
-			reason: "splitVote",
-			candidates: [{ serial: "0281017946" }, { serial: "0281018510" }],
-		});
+	it("suggests the reading's own unit instead of returning Exact", () => {
+		expect(lookupUnsettledReading(catalog, createReading("0281017946"), NO_EVIDENCE)).toMatchObject(
+			{
+				reason: "splitVote",
+				candidates: [{ serial: "0281017946" }],
+			},
+		);
 	});
 
 	it("completes a partial reading", () => {
-		expect(
-			lookupUnsettledReading(catalog, createReading("02810179??"), [], NO_EVIDENCE),
-		).toMatchObject({
-			reason: "partialReading",
-			candidates: [{ serial: "0281017946", differingIndexes: [8, 9] }],
-		});
+		expect(lookupUnsettledReading(catalog, createReading("02810179??"), NO_EVIDENCE)).toMatchObject(
+			{
+				reason: "partialReading",
+				candidates: [{ serial: "0281017946", differingIndexes: [8, 9] }],
+			},
+		);
 	});
 
 	it("suggests the units of the OEM number without a serial", () => {
-		expect(lookupUnsettledReading(catalog, createReading(null), [], OEM_EVIDENCE)).toMatchObject({
+		expect(lookupUnsettledReading(catalog, createReading(null), OEM_EVIDENCE)).toMatchObject({
 			reason: "oemOnly",
 			candidates: [{ serial: "0281012345", differingIndexes: [] }],
 		});

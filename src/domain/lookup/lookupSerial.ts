@@ -6,7 +6,7 @@ import type {
 	SuggestionReason,
 	SuggestionsOutcome,
 } from "@/domain/scan/types";
-import { type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { UNREAD_CHARACTER } from "@/domain/serial/serial";
 import { findConflict, type LabelEvidence, matchEvidence } from "./labelEvidence";
 import { findCompletionUnits, findNearMissUnits, findUnits } from "./nearMiss";
 import { compareEvidenceMatches, rankCandidates } from "./rankCandidates";
@@ -61,22 +61,15 @@ export function lookupSerial(
 	return { kind: "exact", reading, serial: unit.serial, ...matchEvidence(unit, evidence) };
 }
 
-/**
- * The lookup order for a split, partial or missing reading. It never returns Exact.
- * `votedSerials` are the serials that single frames read.
- */
+/** The lookup order for a split, partial or missing reading. It never returns Exact. */
 export function lookupUnsettledReading(
 	catalog: Catalog,
 	reading: Reading,
-	votedSerials: readonly Serial[],
 	evidence: LabelEvidence,
 ): ScanOutcome {
 	const { serial } = reading;
 	if (serial === null) return suggestUnits([], "oemOnly", reading, evidence);
 	const reason = serial.includes(UNREAD_CHARACTER) ? "partialReading" : "splitVote";
-	const units = [
-		...findSimilarUnits(catalog, { ...reading, serial }),
-		...findUnits(catalog, votedSerials),
-	];
+	const units = findSimilarUnits(catalog, { ...reading, serial });
 	return suggestUnits(units, reason, reading, evidence);
 }

@@ -1,4 +1,4 @@
-import { getMisreadingCost, isCommonMisreading } from "./misreading";
+import { getMisreadingCost, isLikelyMisreading } from "./misreading";
 
 it("costs nothing to read a character as itself", () => {
 	expect(getMisreadingCost("4", "4")).toBe(0);
@@ -9,7 +9,7 @@ it("ranks 0 read as 8 likelier than 3 read as 8, and that likelier than 8 read a
 	expect(getMisreadingCost("3", "8")).toBeLessThan(getMisreadingCost("8", "0"));
 });
 
-it("treats a misreading as common in one direction only", () => {
-	expect(isCommonMisreading("1", "7")).toBe(true);
-	expect(isCommonMisreading("7", "1")).toBe(false);
+it("treats a misreading as likely in one direction only", () => {
+	expect(isLikelyMisreading("1", "7")).toBe(true);
+	expect(isLikelyMisreading("7", "1")).toBe(false);
 });

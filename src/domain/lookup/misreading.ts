@@ -23,6 +23,7 @@ export function getMisreadingCost(printed: string, read: string): number {
 	return MISREADING_COSTS.get(printed + read) ?? RARE_MISREADING_COST;
 }
 
-export function isCommonMisreading(printed: string, read: string): boolean {
-	return getMisreadingCost(printed, read) <= COMMON_MISREADING_COST;
+/** Returns true when OCR is known to return `read` for `printed`, more often than the reverse. */
+export function isLikelyMisreading(printed: string, read: string): boolean {
+	return getMisreadingCost(printed, read) < getMisreadingCost(read, printed);
 }

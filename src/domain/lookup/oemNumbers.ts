@@ -25,11 +25,7 @@ export function findOemNumbers(catalog: Catalog, lines: readonly string[]): stri
 	const oemNumbers = new Set<string>();
 	for (const line of lines) {
 		// Part numbers avoid the letter O, so it is a misread zero.
-		const runs =
-			line
-				.toUpperCase()
-				.replace(/[O@Ø]|\bQ(?=\d)/g, "0")
-				.match(RUN_PATTERN) ?? [];
+		const runs = line.toUpperCase().replace(/[O@Ø]/g, "0").match(RUN_PATTERN) ?? [];
 		for (let startIndex = 0; startIndex < runs.length; startIndex++) {
 			const oemNumber = matchOemNumber(catalog, runs, startIndex);
 			if (oemNumber !== null) oemNumbers.add(oemNumber);

@@ -30,9 +30,7 @@ function getSharedNgramRatio(
 	const ngrams: string[] = [];
 	for (const run of observation.digits.replaceAll("8", "0").split(/\D+/)) {
 		for (let index = 0; index + NGRAM_LENGTH <= run.length; index++) {
-			const ngram = run.slice(index, index + NGRAM_LENGTH);
-			// OCR reads barcodes and round logos as runs of 1 and 0, on any label.
-			if (/[2-9]/.test(ngram)) ngrams.push(ngram);
+			ngrams.push(run.slice(index, index + NGRAM_LENGTH));
 		}
 	}
 	if (ngrams.length < MIN_NGRAM_COUNT) return null;

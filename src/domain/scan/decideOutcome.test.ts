@@ -202,6 +202,15 @@ describe("the timeout", () => {
 		expect(scanFrames(repeatText(4, "BOSCH", "0 281 012 345"), idleFrames).outcome).toBeNull();
 	});
 
+	it("does not expire on the first fact after 25 recognitions of the maker's name", () => {
+		expect(scanFrames(repeatText(25, "BOSCH"), repeatText(2, "0 281 012 3")).outcome).toBeNull();
+	});
+
+	it("opens nothing for a single vote that matches no unit", () => {
+		const frames = [repeatText(1, "BOSCH", "281 035 774"), repeatText(30, "BOSCH")];
+		expect(scanFrames(...frames).outcome).toBeNull();
+	});
+
 	it("lets a serial that has just come into focus finish its vote", () => {
 		const { outcome } = scanFrames(
 			repeatText(23, "BOSCH", "EDC16C2"),

@@ -98,7 +98,9 @@ function decideByVote(
 		? findUnits(catalog, rivalSerials).every(
 				(rival) => findConflict(catalog, rival, evidence) !== null,
 			)
-		: rivalSerials.length === 0 && isFullyLegible(tally) && (isConclusive(tally) || isTimedOut);
+		: rivalSerials.length === 0 &&
+			isFullyLegible(tally) &&
+			(isConclusive(tally, outcome.kind === "exact") || isTimedOut);
 	return isTrusted ? outcome : null;
 }
 
@@ -122,7 +124,6 @@ function suggestBestReading(catalog: Catalog, observations: Observations): ScanO
 	const outcome = lookupUnsettledReading(
 		catalog,
 		tally ? createUnsettledReading(tally, observations) : createReadingWithoutSerial(observations),
-		listVotes(observations).map((vote) => vote.serial),
 		collectEvidence(catalog, ownObservations),
 	);
 	// A single vote that matches nothing is more likely noise than an unknown unit.

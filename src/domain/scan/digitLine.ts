@@ -18,6 +18,7 @@ function mapToDigits(text: string): string {
 	return text
 		.replace(/[OoQ@eØø®©]/g, "0")
 		.replace(/[Iil|!]/g, "1")
+		.replace(/[Zz]/g, "2")
 		.replace(/[Ss$]/g, "5")
 		.replace(/B/g, "8")
 		.replace(/\D/g, UNREAD_CHARACTER);

@@ -30,7 +30,7 @@ describe("moving from one label to another", () => {
 	});
 
 	it("does not hold the first label's family against a neighboring serial", () => {
-		const { outcome } = scanFrames(repeatText(4, ...FIRST_LABEL), repeatText(10, "0 281 012 645"));
+		const { outcome } = scanFrames(repeatText(4, ...FIRST_LABEL), repeatText(15, "0 281 012 645"));
 		expect(outcome).toMatchObject({ kind: "exact", serial: "0281012645" });
 	});
 

@@ -1,4 +1,4 @@
-import { isCommonMisreading } from "@/domain/lookup/misreading";
+import { isLikelyMisreading } from "@/domain/lookup/misreading";
 import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
 import { isCleanVote, type SerialVote } from "./serialVote";
 import { countFullReads, listWins, type Tally } from "./voteFusion";
@@ -7,8 +7,10 @@ import { countFullReads, listWins, type Tally } from "./voteFusion";
 const MIN_NONZERO_READ_COUNT = 2;
 /** The share of all votes, partial ones included, for a serial that no frame read cleanly. */
 const MIN_REPAIRED_WIN_SHARE = 0.6;
-/** A flawed label gets this many complete wins of time to show its family and OEM number. */
-const EXTENDED_WIN_COUNT = 10;
+/** Full reads of a damaged serial during which its family or OEM number can still be read. */
+const MIN_FULL_READ_COUNT = 10;
+/** An Exact result waits longer: only one frame in 15 may read a damaged digit correctly. */
+const MIN_FULL_READ_COUNT_FOR_EXACT = 15;
 
 /** Returns `serial` with a zero at each index that was hardly read except as a possible zero. */
 function listZeroVariants(serial: Serial, votes: readonly SerialVote[]): Serial[] {
@@ -31,7 +33,7 @@ export function findRivalSerials(serial: Serial, votes: readonly SerialVote[]): 
 	const votedRivals = [...new Set(votes.map((vote) => vote.serial))].filter((rival) => {
 		const [index, ...otherIndexes] = findDifferingIndexes(rival, serial);
 		if (index === undefined || otherIndexes.length > 0) return false;
-		return isCommonMisreading(rival.charAt(index), serial.charAt(index));
+		return isLikelyMisreading(rival.charAt(index), serial.charAt(index));
 	});
 	return [...votedRivals, ...listZeroVariants(serial, votes)];
 }
@@ -45,7 +47,8 @@ export function isFullyLegible(tally: Tally): boolean {
 }
 
 /** Returns true when more frames are unlikely to change the reading. */
-export function isConclusive(tally: Tally): boolean {
+export function isConclusive(tally: Tally, isExact: boolean): boolean {
 	const isFlawless = tally.votes.every((vote) => vote.serial === tally.serial && isCleanVote(vote));
-	return isFlawless || countFullReads(tally) >= EXTENDED_WIN_COUNT;
+	const minReadCount = isExact ? MIN_FULL_READ_COUNT_FOR_EXACT : MIN_FULL_READ_COUNT;
+	return isFlawless || countFullReads(tally) >= minReadCount;
 }

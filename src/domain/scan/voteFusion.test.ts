@@ -80,6 +80,7 @@ describe("reading checks", () => {
 			{ "0 281 012 345": 9, "0 281 012 845": 1 },
 			[],
 		],
+		["an 8 that most frames read as 9", { "0 281 012 349": 9, "0 281 012 348": 1 }, ["0281012348"]],
 		["an 8 from frames that read zeros as 8", { "8 281 812 348": 9 }, ["0281012340"]],
 		["an 8 that two clean frames confirm", { "8 281 812 348": 9, "0 281 012 348": 2 }, []],
 	])("lists the rivals given %s", (_description, lines, rivalSerials) => {
@@ -92,9 +93,15 @@ describe("reading checks", () => {
 		expect(isFullyLegible(fuseLines({ "281 012 349": 6, "281 012 34": 4 }))).toBe(true);
 	});
 
-	it("needs 10 wins to be conclusive unless every vote is clean and equal", () => {
-		expect(isConclusive(fuseLines({ "0 281 012 345": 5 }))).toBe(true);
-		expect(isConclusive(fuseLines({ "281 012 345": 9 }))).toBe(false);
-		expect(isConclusive(fuseLines({ "281 012 345": 10 }))).toBe(true);
+	it("is conclusive at once when every vote is clean and equal", () => {
+		expect(isConclusive(fuseLines({ "0 281 012 345": 5 }), true)).toBe(true);
+	});
+
+	it.each([
+		[10, false],
+		[15, true],
+	])("needs %i repaired reads to be conclusive when isExact is %s", (readCount, isExact) => {
+		expect(isConclusive(fuseLines({ "281 012 345": readCount - 1 }), isExact)).toBe(false);
+		expect(isConclusive(fuseLines({ "281 012 345": readCount }), isExact)).toBe(true);
 	});
 });

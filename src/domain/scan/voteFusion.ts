@@ -17,7 +17,6 @@ const MIN_WIN_SHARE = 0.6;
 const MIN_POSITION_READ_COUNT = 2;
 
 const FLAWED_VOTE_WEIGHT = 0.5;
-const POSSIBLE_ZERO_WEIGHT = 0.1;
 /** One known misreading. */
 const MAX_FRAGMENT_COST = 4;
 
@@ -29,8 +28,7 @@ export type Tally = {
 	fragmentCount: number;
 };
 
-function getVoteWeight(vote: SerialVote, index: number): number {
-	if (vote.possibleZeroIndexes.includes(index)) return POSSIBLE_ZERO_WEIGHT;
+function getVoteWeight(vote: SerialVote): number {
 	return isCleanVote(vote) ? 1 : FLAWED_VOTE_WEIGHT;
 }
 
@@ -45,7 +43,7 @@ function fusePosition(votes: readonly SerialVote[], index: number): string {
 	const costs = characters.map((character) =>
 		reads.reduce(
 			(sum, vote) =>
-				sum + getVoteWeight(vote, index) * getMisreadingCost(character, vote.serial.charAt(index)),
+				sum + getVoteWeight(vote) * getMisreadingCost(character, vote.serial.charAt(index)),
 			0,
 		),
 	);
