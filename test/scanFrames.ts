@@ -1,5 +1,6 @@
 import type { Catalog } from "@/domain/catalog/types";
-import { type Observation, observeFrame } from "@/domain/scan/observation";
+import type { Observation } from "@/domain/scan/observation/observation";
+import { observeFrame } from "@/domain/scan/observation/observeFrame";
 import { createScanSession, reduceFrame } from "@/domain/scan/scanSession";
 import type { ScanFrame } from "@/domain/scan/types";
 import { loadFixtureCatalog } from "./catalogs";

@@ -1,8 +1,8 @@
 import type { Catalog } from "@/domain/catalog/types";
 import { findUnits } from "@/domain/lookup/nearMiss";
 import { UNREAD_CHARACTER } from "@/domain/serial/serial";
-import { areSimilarSerials } from "./compareLabels";
 import { getOfferedFamilyId, listOfferedSerials } from "./outcomes";
+import { areSimilarSerials } from "./tracking/compareLabels";
 import type { ScanOutcome } from "./types";
 
 /** A higher rank tells the user more. */

@@ -1,4 +1,4 @@
-import type { Observation } from "./observation";
+import type { Observation } from "./observation/observation";
 import type { ScanHint, ScanMode } from "./types";
 
 export const NO_BOSCH_LABEL_RECOGNITION_COUNT = 15;

@@ -7,7 +7,7 @@ import {
 	repeatText,
 } from "@test/scanFrames";
 import fc from "fast-check";
-import { MAX_RAW_TEXT_LENGTH } from "./rawText";
+import { MAX_RAW_TEXT_LENGTH } from "./observation/rawText";
 import { reduceFrame } from "./scanSession";
 
 const scanFrames = createFrameScanner();

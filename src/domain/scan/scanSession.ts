@@ -1,17 +1,14 @@
 import type { Catalog } from "@/domain/catalog/types";
-import { collectEvidence, isBoschEcu } from "./collectEvidence";
-import { decideOutcome } from "./decideOutcome";
+import { collectEvidence } from "./decision/collectEvidence";
+import { decideOutcome } from "./decision/decideOutcome";
+import { isBoschEcu } from "./decision/isBoschEcu";
 import { isRepeatedOutcome } from "./dismissal";
 import { INITIAL_SEARCH_STATE, type SearchState, selectHint, trackSearch } from "./hints";
-import { createTrackedLabel, type TrackedLabel, trackLabel } from "./labelTracking";
-import {
-	findCodeReading,
-	hasCompetingSerials,
-	type Observation,
-	observeFrame,
-} from "./observation";
+import { findCodeReading, hasCompetingSerials, type Observation } from "./observation/observation";
+import { observeFrame } from "./observation/observeFrame";
+import { createTrackedLabel, type TrackedLabel, trackLabel } from "./tracking/labelTracking";
 import type { LiveReading, ScanFrame, ScanMode, ScanOutcome } from "./types";
-import { fuseVotes, summarizeTally } from "./voteFusion";
+import { fuseVotes, summarizeTally } from "./voting/voteFusion";
 
 export type ScanSession = {
 	/** The screen to open. Once it is set, later frames change nothing. */

@@ -1,6 +1,6 @@
 import { isLikelyMisreading } from "@/domain/lookup/misreading";
+import { isCleanVote, type SerialVote } from "@/domain/scan/observation/serialVote";
 import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
-import { isCleanVote, type SerialVote } from "./serialVote";
 import { countFullReads, listWins, type Tally } from "./voteFusion";
 
 /** Reads of a digit, by OCR results that got their zeros right, that prove it is no zero. */

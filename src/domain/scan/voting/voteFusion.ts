@@ -1,14 +1,14 @@
 import { getMisreadingCost } from "@/domain/lookup/misreading";
-import { SERIAL_LENGTH, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
-import { listVotes, type Observation } from "./observation";
+import { listVotes, type Observation } from "@/domain/scan/observation/observation";
 import {
 	hasCharacterAt,
 	isCleanVote,
 	isCompleteVote,
 	isVoteFor,
 	type SerialVote,
-} from "./serialVote";
-import type { SerialReading } from "./types";
+} from "@/domain/scan/observation/serialVote";
+import type { SerialReading } from "@/domain/scan/types";
+import { SERIAL_LENGTH, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
 
 const VOTE_WINDOW_SIZE = 20;
 export const MIN_WIN_COUNT = 5;

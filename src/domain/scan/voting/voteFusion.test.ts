@@ -1,6 +1,6 @@
 import { loadFixtureCatalog } from "@test/catalogs";
 import { observeFrames, repeatText } from "@test/scanFrames";
-import { findRivalSerials, isConclusive, isFullyLegible } from "./readingChecks";
+import { findRivalSerials, isConclusive, isFullyLegible } from "./voteChecks";
 import { fuseVotes, isStable, summarizeTally } from "./voteFusion";
 
 /** The keys of `frameCountsByLine` contain spaces, so they keep their insertion order. */

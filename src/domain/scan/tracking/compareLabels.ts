@@ -1,5 +1,5 @@
+import type { Observation } from "@/domain/scan/observation/observation";
 import { findDifferingIndexes, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
-import type { Observation } from "./observation";
 
 type LabelComparison = "same" | "different" | "unknown";
 

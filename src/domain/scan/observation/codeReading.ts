@@ -1,6 +1,6 @@
+import type { DetectedCode, Reading, SerialReading } from "@/domain/scan/types";
 import { hasEcuPrefix } from "@/domain/serial/serial";
 import { excerptRawText } from "./rawText";
-import type { DetectedCode, Reading, SerialReading } from "./types";
 
 export type CodeText = Pick<Reading, "source" | "rawText">;
 

@@ -1,37 +1,14 @@
 import type { Catalog } from "@/domain/catalog/types";
 import { findFamilyIds } from "@/domain/lookup/familyNames";
 import { findOemNumbers } from "@/domain/lookup/oemNumbers";
+import type { ScanFrame, ScanMode } from "@/domain/scan/types";
 import type { Serial } from "@/domain/serial/serial";
-import { type CodeText, getCodeText, readCodeSerials } from "./codeReading";
+import { getCodeText, readCodeSerials } from "./codeReading";
 import { createDigitLine, type DigitLine } from "./digitLine";
 import { extractSerials, hasOtherPartNumber } from "./extractSerials";
+import type { Observation } from "./observation";
 import { excerptRawText } from "./rawText";
 import { isCleanVote, isCompleteVote, type SerialVote } from "./serialVote";
-import type { ScanFrame, ScanMode, SerialReading } from "./types";
-
-/** The facts in one frame. Its size is bounded, whatever the size of the frame. */
-export type Observation = {
-	/** True for an OCR result, and for a code scan in Code only mode. Timeouts count these. */
-	isRecognition: boolean;
-	hasCodeScan: boolean;
-	/** The first decoded code, or null. */
-	codeText: CodeText | null;
-	/** The best serial in the text. An OCR result votes once. */
-	vote: SerialVote | null;
-	codeReading: SerialReading | null;
-	/** The unrepaired serials of the text or of the codes when there are several, else empty. */
-	competingSerials: Serial[];
-	/** Only numbers that are on file. */
-	textOemNumbers: string[];
-	codeOemNumbers: string[];
-	familyIds: string[];
-	hasBoschName: boolean;
-	/** True when the text has the number or the name of a part that is no ECU. */
-	isOtherPart: boolean;
-	rawText: string;
-	/** The `digits` of the text lines, joined by "\n". */
-	digits: string;
-};
 
 const MAX_MATCH_COUNT = 5;
 /** Allows one lost letter at either end. */
@@ -84,29 +61,4 @@ export function observeFrame(
 		rawText,
 		digits: excerptRawText(digitLines.map((line) => line.digits).join("\n")),
 	};
-}
-
-/** Returns true when `observation` has a serial, a family or an OEM number. */
-export function hasEcuFact(observation: Observation): boolean {
-	const { vote, codeReading, familyIds, textOemNumbers, codeOemNumbers } = observation;
-	const matchCount = familyIds.length + textOemNumbers.length + codeOemNumbers.length;
-	return vote !== null || codeReading !== null || matchCount > 0;
-}
-
-export function listRecognitions(observations: readonly Observation[]): Observation[] {
-	return observations.filter((observation) => observation.isRecognition);
-}
-
-export function listVotes(observations: readonly Observation[]): SerialVote[] {
-	return observations.map((observation) => observation.vote).filter((vote) => vote !== null);
-}
-
-export function hasCompetingSerials(observation: Observation): boolean {
-	return observation.competingSerials.length > 0;
-}
-
-/** Returns the serial that was decoded last, or null if codes of two labels are in the box. */
-export function findCodeReading(observations: readonly Observation[]): SerialReading | null {
-	const decodes = observations.filter((observation) => observation.codeReading !== null);
-	return decodes.some(hasCompetingSerials) ? null : (decodes.at(-1)?.codeReading ?? null);
 }

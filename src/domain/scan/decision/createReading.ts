@@ -1,8 +1,8 @@
+import { listVotes, type Observation } from "@/domain/scan/observation/observation";
+import type { Reading, SerialReading } from "@/domain/scan/types";
+import { findRivalSerials } from "@/domain/scan/voting/voteChecks";
+import { summarizeTally, type Tally } from "@/domain/scan/voting/voteFusion";
 import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
-import { listVotes, type Observation } from "./observation";
-import { findRivalSerials } from "./readingChecks";
-import type { Reading, SerialReading } from "./types";
-import { summarizeTally, type Tally } from "./voteFusion";
 
 /** Returns the text of the OCR result that shows `serial` and the most other facts. */
 function selectRawText(observations: readonly Observation[], serial: Serial | null): string {

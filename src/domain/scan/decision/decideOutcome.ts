@@ -2,20 +2,36 @@ import type { Catalog, EcuUnit } from "@/domain/catalog/types";
 import { findConflict, type LabelEvidence, NO_EVIDENCE } from "@/domain/lookup/labelEvidence";
 import { lookupSerial, lookupUnsettledReading, suggestUnits } from "@/domain/lookup/lookupSerial";
 import { findUnits } from "@/domain/lookup/nearMiss";
+import {
+	findCodeReading,
+	hasCompetingSerials,
+	listVotes,
+	type Observation,
+} from "@/domain/scan/observation/observation";
+import { areSimilarSerials } from "@/domain/scan/tracking/compareLabels";
+import {
+	dropPreviousLabel,
+	hasTimedOut,
+	type TrackedLabel,
+} from "@/domain/scan/tracking/labelTracking";
+import type { ScanMode, ScanOutcome, SerialReading } from "@/domain/scan/types";
+import { findRivalSerials, isConclusive, isFullyLegible } from "@/domain/scan/voting/voteChecks";
+import {
+	countFullReads,
+	fuseVotes,
+	isStable,
+	listWins,
+	tallyVotes,
+} from "@/domain/scan/voting/voteFusion";
 import { findDifferingIndexes } from "@/domain/serial/serial";
-import { collectEvidence, isBoschEcu, selectObservationsSince } from "./collectEvidence";
-import { areSimilarSerials } from "./compareLabels";
+import { collectEvidence, selectObservationsSince } from "./collectEvidence";
 import {
 	createCompetingReading,
 	createReadingWithoutSerial,
 	createTextReading,
 	createUnsettledReading,
-} from "./labelReading";
-import { dropPreviousLabel, hasTimedOut, type TrackedLabel } from "./labelTracking";
-import { findCodeReading, hasCompetingSerials, listVotes, type Observation } from "./observation";
-import { findRivalSerials, isConclusive, isFullyLegible } from "./readingChecks";
-import type { ScanMode, ScanOutcome, SerialReading } from "./types";
-import { countFullReads, fuseVotes, isStable, listWins, tallyVotes } from "./voteFusion";
+} from "./createReading";
+import { isBoschEcu } from "./isBoschEcu";
 
 type Observations = readonly Observation[];
 

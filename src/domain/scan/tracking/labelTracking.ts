@@ -1,13 +1,13 @@
-import { compareLabels } from "./compareLabels";
 import {
 	hasCompetingSerials,
 	hasEcuFact,
 	listRecognitions,
 	listVotes,
 	type Observation,
-} from "./observation";
-import { isCompleteVote } from "./serialVote";
-import { MIN_WIN_COUNT } from "./voteFusion";
+} from "@/domain/scan/observation/observation";
+import { isCompleteVote } from "@/domain/scan/observation/serialVote";
+import { MIN_WIN_COUNT } from "@/domain/scan/voting/voteFusion";
+import { compareLabels } from "./compareLabels";
 
 /** Recognitions of one label after which the best available result opens. */
 export const TIMEOUT_RECOGNITION_COUNT = 25;
