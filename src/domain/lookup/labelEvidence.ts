@@ -2,7 +2,7 @@ import type { Catalog, EcuUnit } from "@/domain/catalog/types";
 import type { EvidenceMatch } from "@/domain/scan/types";
 import { findNearMissUnits } from "./nearMiss";
 
-/** The label's facts other than the serial. They are the independent check of a reading. */
+/** The label's fields other than the serial. They are the independent check of a reading. */
 export type LabelEvidence = {
 	/** The units that carry an OEM number on the label. A number that is not on file adds none. */
 	oemUnits: readonly EcuUnit[];

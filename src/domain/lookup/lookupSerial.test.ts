@@ -1,6 +1,6 @@
 import { loadFixtureCatalog } from "@test/catalogs";
 import { NO_EVIDENCE } from "./labelEvidence";
-import { lookupSerial, lookupUnsettledReading } from "./lookupSerial";
+import { lookupSerial, lookupUnstableReading } from "./lookupSerial";
 
 const catalog = loadFixtureCatalog();
 const OEM_EVIDENCE = { oemUnits: [catalog.unitsBySerial.get("0281012345")], familyId: null };
@@ -63,27 +63,23 @@ describe("lookupSerial", () => {
 	});
 });
 
-describe("lookupUnsettledReading", () => {
+describe("lookupUnstableReading", () => {
 	it("suggests the reading's own unit instead of returning Exact", () => {
-		expect(lookupUnsettledReading(catalog, createReading("0281017946"), NO_EVIDENCE)).toMatchObject(
-			{
-				reason: "splitVote",
-				candidates: [{ serial: "0281017946" }],
-			},
-		);
+		expect(lookupUnstableReading(catalog, createReading("0281017946"), NO_EVIDENCE)).toMatchObject({
+			reason: "splitVote",
+			candidates: [{ serial: "0281017946" }],
+		});
 	});
 
 	it("completes a partial reading", () => {
-		expect(lookupUnsettledReading(catalog, createReading("02810179??"), NO_EVIDENCE)).toMatchObject(
-			{
-				reason: "partialReading",
-				candidates: [{ serial: "0281017946", differingIndexes: [8, 9] }],
-			},
-		);
+		expect(lookupUnstableReading(catalog, createReading("02810179??"), NO_EVIDENCE)).toMatchObject({
+			reason: "partialReading",
+			candidates: [{ serial: "0281017946", differingIndexes: [8, 9] }],
+		});
 	});
 
 	it("suggests the units of the OEM number without a serial", () => {
-		expect(lookupUnsettledReading(catalog, createReading(null), OEM_EVIDENCE)).toMatchObject({
+		expect(lookupUnstableReading(catalog, createReading(null), OEM_EVIDENCE)).toMatchObject({
 			reason: "oemOnly",
 			candidates: [{ serial: "0281012345", differingIndexes: [] }],
 		});

@@ -6,7 +6,7 @@ import type {
 	SuggestionReason,
 	SuggestionsOutcome,
 } from "@/domain/scan/types";
-import { UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { isCompleteSerial } from "@/domain/serial/serial";
 import { findConflict, type LabelEvidence, matchEvidence } from "./labelEvidence";
 import { findCompletionUnits, findNearMissUnits, findUnits } from "./nearMiss";
 import { compareEvidenceMatches, rankCandidates } from "./rankCandidates";
@@ -40,11 +40,11 @@ function findSimilarUnits(
 	catalog: Catalog,
 	{ serial, uncertainIndexes }: SerialReading,
 ): EcuUnit[] {
-	if (serial.includes(UNREAD_CHARACTER)) return findCompletionUnits(catalog, serial);
+	if (!isCompleteSerial(serial)) return findCompletionUnits(catalog, serial);
 	return [...findUnits(catalog, [serial]), ...findNearMissUnits(catalog, serial, uncertainIndexes)];
 }
 
-/** The lookup order for a settled reading: Exact, Suggestions, Family only, Not found. */
+/** The lookup order for a stable reading: Exact, Suggestions, Family only, Not found. */
 export function lookupSerial(
 	catalog: Catalog,
 	reading: SerialReading,
@@ -62,14 +62,14 @@ export function lookupSerial(
 }
 
 /** The lookup order for a split, partial or missing reading. It never returns Exact. */
-export function lookupUnsettledReading(
+export function lookupUnstableReading(
 	catalog: Catalog,
 	reading: Reading,
 	evidence: LabelEvidence,
 ): ScanOutcome {
 	const { serial } = reading;
 	if (serial === null) return suggestUnits([], "oemOnly", reading, evidence);
-	const reason = serial.includes(UNREAD_CHARACTER) ? "partialReading" : "splitVote";
+	const reason = !isCompleteSerial(serial) ? "partialReading" : "splitVote";
 	const units = findSimilarUnits(catalog, { ...reading, serial });
 	return suggestUnits(units, reason, reading, evidence);
 }

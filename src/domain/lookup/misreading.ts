@@ -1,5 +1,5 @@
 const COMMON_MISREADING_COST = 3;
-const OCCASIONAL_MISREADING_COST = 4;
+export const OCCASIONAL_MISREADING_COST = 4;
 /** The cost of a substitution that OCR is not known for. */
 export const RARE_MISREADING_COST = 5;
 

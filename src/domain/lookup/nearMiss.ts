@@ -6,7 +6,7 @@ const DIGITS = [..."0123456789"];
 const LETTER_INDEX = 4;
 const LETTER_INDEX_CHARACTERS = [...DIGITS, "S"];
 /** With more unread positions, hundreds of units fit and any five of them would be arbitrary. */
-const MAX_UNREAD_COUNT = 2;
+const MAX_COMPLETED_POSITION_COUNT = 2;
 
 function listSubstitutions(serial: Serial, index: number): Serial[] {
 	const head = serial.slice(0, index);
@@ -51,7 +51,7 @@ export function findCompletionUnits(catalog: Catalog, serial: Serial): EcuUnit[]
 	const unreadIndexes = [...serial].flatMap((character, index) =>
 		character === UNREAD_CHARACTER ? [index] : [],
 	);
-	if (unreadIndexes.length > MAX_UNREAD_COUNT) return [];
+	if (unreadIndexes.length > MAX_COMPLETED_POSITION_COUNT) return [];
 	let completions = [serial];
 	for (const index of unreadIndexes) {
 		completions = completions.flatMap((completion) => listSubstitutions(completion, index));

@@ -16,14 +16,14 @@ it.each([
 	"0 281 012 3",
 	"03G 906 021 AB",
 	"EDC17C46",
-])("holds the outcome of %j while its label stays in view", (line) => {
+])("suppresses the outcome of %j while its label stays in view", (line) => {
 	const { dismissedOutcome, scanAgain } = dismissOutcome(showLabel(line));
 	const session = scanAgain(showLabel(line));
 	expect(session.outcome).toBeNull();
 	expect(session.repeatedOutcome).toBe(dismissedOutcome);
 });
 
-it("holds a worse result for the same label", () => {
+it("suppresses a worse result for the same label", () => {
 	const { scanAgain } = dismissOutcome(showLabel("0 281 012 345"));
 	expect(scanAgain(showLabel("EDC16C2"))).toMatchObject({
 		outcome: null,
@@ -31,7 +31,7 @@ it("holds a worse result for the same label", () => {
 	});
 });
 
-it("holds a misreading of a label whose code was dismissed", () => {
+it("suppresses a misreading of a label whose code was dismissed", () => {
 	const { scanAgain } = dismissOutcome(createCodeFrame("0281012345"));
 	expect(scanAgain(showLabel("0 281 012 845"), createCodeFrame("0281012345")).outcome).toBeNull();
 });

@@ -1,15 +1,16 @@
 import type { Catalog } from "@/domain/catalog/types";
 import { findUnits } from "@/domain/lookup/nearMiss";
-import { UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { isCompleteSerial } from "@/domain/serial/serial";
 import { getOfferedFamilyId, listOfferedSerials } from "./outcomes";
 import { areSimilarSerials } from "./tracking/compareLabels";
 import type { ScanOutcome } from "./types";
 
-/** A higher rank tells the user more. */
-function rankOutcome({ kind, reading: { serial } }: ScanOutcome): number {
-	if (kind === "exact") return 3;
-	if (serial !== null && !serial.includes(UNREAD_CHARACTER)) return 2;
-	return kind === "suggestions" ? 1 : 0;
+const SPECIFICITY = { noUnit: 0, candidates: 1, completeSerial: 2, exact: 3 };
+
+function getSpecificity({ kind, reading }: ScanOutcome): number {
+	if (kind === "exact") return SPECIFICITY.exact;
+	if (isCompleteSerial(reading.serial)) return SPECIFICITY.completeSerial;
+	return kind === "suggestions" ? SPECIFICITY.candidates : SPECIFICITY.noUnit;
 }
 
 function listFamilyIds(catalog: Catalog, outcome: ScanOutcome): string[] {
@@ -23,8 +24,8 @@ function haveCommonValue(left: readonly string[], right: readonly string[]): boo
 }
 
 function hasCertainReading(outcome: ScanOutcome): boolean {
-	const isUnsettled = outcome.kind === "suggestions" && outcome.reason === "splitVote";
-	return outcome.reading.confidence === 1 && !isUnsettled;
+	const isUnstable = outcome.kind === "suggestions" && outcome.reason === "splitVote";
+	return outcome.reading.confidence === 1 && !isUnstable;
 }
 
 function isSameLabel(catalog: Catalog, left: ScanOutcome, right: ScanOutcome): boolean {
@@ -42,13 +43,13 @@ function isSameLabel(catalog: Catalog, left: ScanOutcome, right: ScanOutcome): b
 		: haveCommonValue(listFamilyIds(catalog, left), listFamilyIds(catalog, right));
 }
 
-/** Returns true when `outcome` is for the label of `dismissedOutcome` and tells nothing more. */
+/** Returns true when `outcome` is for the label of `dismissedOutcome` and is no more specific. */
 export function isRepeatedOutcome(
 	catalog: Catalog,
 	outcome: ScanOutcome,
 	dismissedOutcome: ScanOutcome,
 ): boolean {
-	if (rankOutcome(outcome) > rankOutcome(dismissedOutcome)) return false;
+	if (getSpecificity(outcome) > getSpecificity(dismissedOutcome)) return false;
 	if (outcome.kind === "exact")
 		return listOfferedSerials(dismissedOutcome).includes(outcome.serial);
 	return isSameLabel(catalog, outcome, dismissedOutcome);

@@ -9,25 +9,28 @@ const HINT_EXPIRY_RECOGNITION_COUNT = 15;
 /** OCR returns only stray characters for sideways text. */
 const LEGIBLE_TEXT_PATTERN = /[A-Za-z\d]{5}/;
 
-/** Counts the recognitions since the box last showed anything of a Bosch ECU. */
-export type SearchState = {
+/** Any evidence of a Bosch ECU resets these counters. */
+export type HintCounters = {
 	/** Recognitions with legible text or a code. */
 	contentCount: number;
 	/** Consecutive recognitions with neither. */
 	emptyCount: number;
 };
 
-export const INITIAL_SEARCH_STATE: SearchState = { contentCount: 0, emptyCount: 0 };
+export const INITIAL_HINT_COUNTERS: HintCounters = { contentCount: 0, emptyCount: 0 };
 
-/** Counts an `observation` that shows nothing of a Bosch ECU. */
-export function trackSearch(search: SearchState, observation: Observation): SearchState {
-	if (!observation.isRecognition) return search;
+/** Counts an `observation` without evidence of a Bosch ECU. */
+export function incrementHintCounters(
+	counters: HintCounters,
+	observation: Observation,
+): HintCounters {
+	if (!observation.isRecognition) return counters;
 	if (observation.codeText || LEGIBLE_TEXT_PATTERN.test(observation.rawText)) {
-		return { contentCount: search.contentCount + 1, emptyCount: 0 };
+		return { contentCount: counters.contentCount + 1, emptyCount: 0 };
 	}
-	const emptyCount = search.emptyCount + 1;
+	const emptyCount = counters.emptyCount + 1;
 	return {
-		contentCount: emptyCount < HINT_EXPIRY_RECOGNITION_COUNT ? search.contentCount : 0,
+		contentCount: emptyCount < HINT_EXPIRY_RECOGNITION_COUNT ? counters.contentCount : 0,
 		emptyCount,
 	};
 }
@@ -35,13 +38,15 @@ export function trackSearch(search: SearchState, observation: Observation): Sear
 export function selectHint(
 	mode: ScanMode,
 	isLowLight: boolean,
-	search: SearchState,
+	counters: HintCounters,
 	hasMultipleLabels: boolean,
 ): ScanHint | null {
 	if (hasMultipleLabels) return "multipleLabels";
-	if (mode === "code" && search.contentCount > 0) return "switchToAuto";
+	if (mode === "code" && counters.contentCount > 0) return "switchToAuto";
 	if (isLowLight) return "lowLight";
-	if (search.contentCount >= NO_BOSCH_LABEL_RECOGNITION_COUNT) return "noBoschLabel";
+	if (counters.contentCount >= NO_BOSCH_LABEL_RECOGNITION_COUNT) return "noBoschLabel";
 	// Codes decode in any orientation.
-	return mode !== "code" && search.emptyCount >= TURN_PHONE_RECOGNITION_COUNT ? "turnPhone" : null;
+	return mode !== "code" && counters.emptyCount >= TURN_PHONE_RECOGNITION_COUNT
+		? "turnPhone"
+		: null;
 }

@@ -3,7 +3,12 @@ import { collectEvidence } from "./decision/collectEvidence";
 import { decideOutcome } from "./decision/decideOutcome";
 import { isBoschEcu } from "./decision/isBoschEcu";
 import { isRepeatedOutcome } from "./dismissal";
-import { INITIAL_SEARCH_STATE, type SearchState, selectHint, trackSearch } from "./hints";
+import {
+	type HintCounters,
+	INITIAL_HINT_COUNTERS,
+	incrementHintCounters,
+	selectHint,
+} from "./hints";
 import { findCodeReading, hasCompetingSerials, type Observation } from "./observation/observation";
 import { observeFrame } from "./observation/observeFrame";
 import { createTrackedLabel, type TrackedLabel, trackLabel } from "./tracking/labelTracking";
@@ -22,7 +27,7 @@ export type ScanSession = {
 	/** The outcome that the user closed last. null once its label has left the box. */
 	dismissedOutcome: ScanOutcome | null;
 	label: TrackedLabel;
-	search: SearchState;
+	hintCounters: HintCounters;
 };
 
 type ScanOptions = { catalog: Catalog; mode: ScanMode; dismissedOutcome?: ScanOutcome | null };
@@ -45,11 +50,15 @@ export function createScanSession({
 		mode,
 		dismissedOutcome,
 		label: createTrackedLabel(),
-		search: INITIAL_SEARCH_STATE,
+		hintCounters: INITIAL_HINT_COUNTERS,
 	};
 }
 
-/** Returns the session after `frame`. A frame that changes nothing returns the same object. */
+/**
+ * Returns the session after `frame`, or the same object if nothing changes. The stages are the
+ * directories observation/ (one frame), tracking/ (the frames of one label), voting/ (their serial)
+ * and decision/ (the screen to open).
+ */
 export function reduceFrame(session: ScanSession, frame: ScanFrame): ScanSession {
 	if (session.outcome) return session;
 	let next = session;
@@ -80,11 +89,13 @@ function updateLiveReading(session: ScanSession, observation: Observation): Scan
 	const { serial, uncertainIndexes, confidence } =
 		findCodeReading(observations) ?? (tally ? summarizeTally(tally) : NO_READING);
 	const { familyId, oemUnits } = collectEvidence(session.catalog, observations);
-	const hasProgress = serial !== null || familyId !== null || oemUnits.length > 0;
+	const hasEvidence = serial !== null || familyId !== null || oemUnits.length > 0;
 	return {
 		...session,
 		liveReading: { ...session.liveReading, serial, uncertainIndexes, confidence, familyId },
-		search: hasProgress ? INITIAL_SEARCH_STATE : trackSearch(session.search, observation),
+		hintCounters: hasEvidence
+			? INITIAL_HINT_COUNTERS
+			: incrementHintCounters(session.hintCounters, observation),
 	};
 }
 
@@ -102,7 +113,7 @@ function updateOutcome(session: ScanSession): ScanSession {
 
 function updateHint(session: ScanSession, frame: ScanFrame): ScanSession {
 	const hasMultipleLabels = session.label.observations.some(hasCompetingSerials);
-	const hint = selectHint(session.mode, frame.lowLight, session.search, hasMultipleLabels);
+	const hint = selectHint(session.mode, frame.lowLight, session.hintCounters, hasMultipleLabels);
 	if (hint === session.liveReading.hint) return session;
 	return { ...session, liveReading: { ...session.liveReading, hint } };
 }

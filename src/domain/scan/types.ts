@@ -34,7 +34,7 @@ export type Reading = {
 
 export type SerialReading = Reading & { serial: Serial };
 
-/** Which of the label's other facts agree with a unit. */
+/** Which of the label's other fields agree with a unit. */
 export type EvidenceMatch = { isOemMatch: boolean; isFamilyMatch: boolean };
 
 export type Candidate = EvidenceMatch & {

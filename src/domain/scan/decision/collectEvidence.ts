@@ -6,33 +6,38 @@ import { isVoteFor } from "@/domain/scan/observation/serialVote";
 import type { Serial } from "@/domain/serial/serial";
 
 /** A name or number that OCR returned once may be a misreading of another. */
-const CLEAR_READ_COUNT = 2;
-/** A family is clear when it was read this many times as often as all other families. */
+const MIN_TEXT_READ_COUNT = 2;
+/** A family counts when it was read this many times as often as all other families. */
 const MIN_FAMILY_READ_RATIO = 3;
 
-/** Returns the values with at least `minReadCount` reads, except truncated forms of each other. */
-function selectClearReads(reads: readonly string[], minReadCount: number): string[] {
-	const values = [...new Set(reads)].filter(
+function selectRepeatedReads(reads: readonly string[], minReadCount: number): string[] {
+	return [...new Set(reads)].filter(
 		(value) => reads.filter((read) => read === value).length >= minReadCount,
 	);
+}
+
+/** Wear removes characters, so a value that is a prefix of another is a truncated read of it. */
+function dropTruncatedReads(values: readonly string[]): string[] {
 	return values.filter(
 		(value) => !values.some((other) => other !== value && other.startsWith(value)),
 	);
 }
 
-function selectFamilyId(observations: readonly Observation[], minReadCount: number): string | null {
+function selectFamilyId(observations: readonly Observation[]): string | null {
 	const reads = observations.flatMap((observation) => observation.familyIds);
-	const familyId = selectClearReads(reads, minReadCount).find((id) => {
-		const readCount = reads.filter((read) => read === id).length;
-		const otherReadCount = reads.filter((read) => !id.startsWith(read)).length;
-		return readCount >= MIN_FAMILY_READ_RATIO * otherReadCount;
-	});
+	const familyId = dropTruncatedReads(selectRepeatedReads(reads, MIN_TEXT_READ_COUNT)).find(
+		(id) => {
+			const readCount = reads.filter((read) => read === id).length;
+			const otherReadCount = reads.filter((read) => !id.startsWith(read)).length;
+			return readCount >= MIN_FAMILY_READ_RATIO * otherReadCount;
+		},
+	);
 	return familyId ?? null;
 }
 
 /**
  * Returns the observations since `serial` first appeared. Earlier ones may show a previous label
- * that had too little text to be told apart.
+ * that had too little text to be distinguished.
  */
 export function selectObservationsSince(
 	observations: readonly Observation[],
@@ -50,17 +55,17 @@ export function selectObservationsSince(
 export function collectEvidence(
 	catalog: Catalog,
 	observations: readonly Observation[],
-	minReadCount = CLEAR_READ_COUNT,
+	{ minOemReadCount = MIN_TEXT_READ_COUNT } = {},
 ): LabelEvidence {
 	const textReads = observations.flatMap((observation) => observation.textOemNumbers);
 	// A decoder does not misread, so one read of a code is enough.
 	const codeReads = observations.flatMap((observation) => observation.codeOemNumbers);
-	const oemNumbers = selectClearReads(
-		[...selectClearReads(textReads, minReadCount), ...codeReads],
-		1,
-	);
+	const oemNumbers = dropTruncatedReads([
+		...selectRepeatedReads(textReads, minOemReadCount),
+		...new Set(codeReads),
+	]);
 	return {
 		oemUnits: findOemUnits(catalog, oemNumbers),
-		familyId: selectFamilyId(observations, minReadCount),
+		familyId: selectFamilyId(observations),
 	};
 }

@@ -1,14 +1,17 @@
 import { listVotes, type Observation } from "@/domain/scan/observation/observation";
 import type { Reading, SerialReading } from "@/domain/scan/types";
-import { findRivalSerials } from "@/domain/scan/voting/voteChecks";
+import { findAlternativeSerials } from "@/domain/scan/voting/voteChecks";
 import { summarizeTally, type Tally } from "@/domain/scan/voting/voteFusion";
 import { findDifferingIndexes, type Serial } from "@/domain/serial/serial";
 
-/** Returns the text of the OCR result that shows `serial` and the most other facts. */
+/** A family, an OEM number and any text score 1 each. */
+const SERIAL_MATCH_SCORE = 3;
+
+/** Returns the text of the OCR result that shows `serial` and the most other evidence. */
 function selectRawText(observations: readonly Observation[], serial: Serial | null): string {
 	const scores = observations.map(
 		({ vote, familyIds, textOemNumbers, rawText }) =>
-			(vote?.serial === serial ? 3 : 0) +
+			(vote?.serial === serial ? SERIAL_MATCH_SCORE : 0) +
 			Number(familyIds.length > 0) +
 			Number(textOemNumbers.length > 0) +
 			Number(rawText !== ""),
@@ -27,16 +30,16 @@ export function createTextReading(
 	};
 }
 
-/** Also marks as uncertain the positions at which a rival serial differs. */
-export function createUnsettledReading(
+/** Also marks as uncertain the positions at which an alternative serial differs. */
+export function createUnstableReading(
 	tally: Tally,
 	observations: readonly Observation[],
 ): SerialReading {
 	const reading = createTextReading(tally, observations);
-	const rivalIndexes = findRivalSerials(tally.serial, listVotes(observations)).flatMap((rival) =>
-		findDifferingIndexes(rival, tally.serial),
+	const alternativeIndexes = findAlternativeSerials(tally.serial, listVotes(observations)).flatMap(
+		(alternative) => findDifferingIndexes(alternative, tally.serial),
 	);
-	const uncertainIndexes = [...new Set([...reading.uncertainIndexes, ...rivalIndexes])];
+	const uncertainIndexes = [...new Set([...reading.uncertainIndexes, ...alternativeIndexes])];
 	return { ...reading, uncertainIndexes: uncertainIndexes.sort((left, right) => left - right) };
 }
 

@@ -55,7 +55,7 @@ describe("codes", () => {
 		});
 	});
 
-	it("holds the text back until a code scan has run on this label", () => {
+	it("defers the text until a code scan has run on this label", () => {
 		const emptyCodeScan = { texts: null, codes: [], lowLight: false };
 		expect(scanFrames(emptyCodeScan, textOnlyFrames).outcome).toBeNull();
 		expect(scanFrames(textOnlyFrames, emptyCodeScan).outcome.serial).toBe("0281012345");
@@ -104,14 +104,14 @@ describe("codes", () => {
 });
 
 describe("the OEM number", () => {
-	it("settles the vote on the second recognition", () => {
+	it("opens Exact on the second recognition", () => {
 		expect(scanFrames(repeatText(2, "0 281 012 345", "A 646 150 12 34")).outcome).toMatchObject({
 			kind: "exact",
 			isOemMatch: true,
 		});
 	});
 
-	it("settles on a minority reading", () => {
+	it("selects a minority reading", () => {
 		const { outcome } = scanFrames(
 			repeatText(3, "0 281 012 645", "A6461501234"),
 			repeatText(1, "0 281 012 345", "A6461501234"),
@@ -119,7 +119,7 @@ describe("the OEM number", () => {
 		expect(outcome).toMatchObject({ kind: "exact", serial: "0281012345" });
 	});
 
-	it("does not settle the vote when a neighbor shares it", () => {
+	it("does not open Exact early when a neighbor shares it", () => {
 		const units = ["0281012345", "0281012346"].map((serial) => ({
 			serial,
 			familyId: "EDC16C2",
@@ -129,7 +129,7 @@ describe("the OEM number", () => {
 		expect(scanNeighbors(repeatText(4, "0 281 012 345", "9662633480")).outcome).toBeNull();
 	});
 
-	it("does not settle on an earlier reading once a distant serial is in view", () => {
+	it("does not select an earlier reading once a distant serial is in view", () => {
 		const numbers = ["A6461501234", "1037327730 1348 0859"];
 		const { outcome } = scanFrames(
 			repeatText(1, "0 281 012 345", ...numbers),
@@ -149,13 +149,13 @@ describe("a persistent misreading", () => {
 	it.each([
 		["A 646 150 12 34", "oemConflict"],
 		["EDC16C2", "familyConflict"],
-	])("is exposed by %s", (line, reason) => {
+	])("is detected by %s", (line, reason) => {
 		const { outcome } = scanFrames(repeatText(5, "0 281 012 645", line));
 		expect(outcome.reason).toBe(reason);
 		expect(outcome.candidates[0].serial).toBe("0281012345");
 	});
 
-	it("is exposed by one frame that read the likelier digit", () => {
+	it("is detected by one frame that read the likelier digit", () => {
 		expect(
 			scanFrames(repeatText(1, "0 281 012 845"), repeatText(24, "0 281 012 645")).outcome,
 		).toMatchObject({

@@ -1,6 +1,6 @@
 import type { Catalog, EcuUnit } from "@/domain/catalog/types";
 import { findConflict, type LabelEvidence, NO_EVIDENCE } from "@/domain/lookup/labelEvidence";
-import { lookupSerial, lookupUnsettledReading, suggestUnits } from "@/domain/lookup/lookupSerial";
+import { lookupSerial, lookupUnstableReading, suggestUnits } from "@/domain/lookup/lookupSerial";
 import { findUnits } from "@/domain/lookup/nearMiss";
 import {
 	findCodeReading,
@@ -15,12 +15,16 @@ import {
 	type TrackedLabel,
 } from "@/domain/scan/tracking/labelTracking";
 import type { ScanMode, ScanOutcome, SerialReading } from "@/domain/scan/types";
-import { findRivalSerials, isConclusive, isFullyLegible } from "@/domain/scan/voting/voteChecks";
 import {
-	countFullReads,
+	findAlternativeSerials,
+	isConclusive,
+	isSerialLegible,
+} from "@/domain/scan/voting/voteChecks";
+import {
+	countCompleteReads,
 	fuseVotes,
 	isStable,
-	listWins,
+	listMatchingVotes,
 	tallyVotes,
 } from "@/domain/scan/voting/voteFusion";
 import { findDifferingIndexes } from "@/domain/serial/serial";
@@ -29,7 +33,7 @@ import {
 	createCompetingReading,
 	createReadingWithoutSerial,
 	createTextReading,
-	createUnsettledReading,
+	createUnstableReading,
 } from "./createReading";
 import { isBoschEcu } from "./isBoschEcu";
 
@@ -38,7 +42,7 @@ type Observations = readonly Observation[];
 /** The observations, with the first decode, after which a code that is not on file opens. */
 const CODE_OBSERVATION_COUNT = 4;
 
-/** Returns the screen that `label` opens now, or null to keep scanning. The first rule wins. */
+/** Returns the screen that `label` opens now, or null to keep scanning. The first match applies. */
 export function decideOutcome(
 	catalog: Catalog,
 	mode: ScanMode,
@@ -54,8 +58,9 @@ export function decideOutcome(
 	if (isAwaitingCodeScan || isLabelChanging || !isBoschEcu(observations)) return null;
 
 	const isTimedOut = hasTimedOut(observations);
-	const competing = observations.findLast(hasCompetingSerials);
-	if (competing) return isTimedOut ? suggestCompetingSerials(catalog, competing) : null;
+	const multipleLabelObservation = observations.findLast(hasCompetingSerials);
+	if (multipleLabelObservation)
+		return isTimedOut ? suggestCompetingSerials(catalog, multipleLabelObservation) : null;
 
 	return (
 		decideByOemNumber(catalog, observations, collectEvidence(catalog, observations)) ??
@@ -64,20 +69,20 @@ export function decideOutcome(
 	);
 }
 
-/** A decoded serial is certain. If it is not on file, OCR gets a moment to read the family. */
+/** A decoded serial is certain. If it is not on file, the outcome waits for the family. */
 function decideByCode(
 	catalog: Catalog,
 	mode: ScanMode,
 	observations: Observations,
 	reading: SerialReading,
 ): ScanOutcome | null {
-	const ownObservations = selectObservationsSince(observations, reading.serial);
-	const outcome = lookupSerial(catalog, reading, collectEvidence(catalog, ownObservations));
-	const isAwaitingText = mode === "auto" && ownObservations.length < CODE_OBSERVATION_COUNT;
+	const serialObservations = selectObservationsSince(observations, reading.serial);
+	const outcome = lookupSerial(catalog, reading, collectEvidence(catalog, serialObservations));
+	const isAwaitingText = mode === "auto" && serialObservations.length < CODE_OBSERVATION_COUNT;
 	return outcome.kind !== "exact" && isAwaitingText ? null : outcome;
 }
 
-/** Settles on the one unit that both the OEM number and some frame's serial name. */
+/** Returns Exact for the one unit that both the OEM number and some frame's serial name. */
 function decideByOemNumber(
 	catalog: Catalog,
 	observations: Observations,
@@ -85,7 +90,7 @@ function decideByOemNumber(
 ): ScanOutcome | null {
 	const [tally, ...otherTallies] = evidence.oemUnits
 		.map((unit) => tallyVotes(observations, unit.serial))
-		.filter((each) => countFullReads(each) > 0);
+		.filter((each) => countCompleteReads(each) > 0);
 	if (!tally || otherTallies.length > 0) return null;
 	const isNeighbor = (unit: EcuUnit) =>
 		findDifferingIndexes(unit.serial, tally.serial).length === 1;
@@ -97,7 +102,7 @@ function decideByOemNumber(
 	return outcome.kind === "exact" ? outcome : null;
 }
 
-/** Settles on a stable vote. One that the label's other facts do not confirm gets more checks. */
+/** Looks up a stable vote. One that neither OEM number nor family confirms needs more checks. */
 function decideByVote(
 	catalog: Catalog,
 	observations: Observations,
@@ -107,46 +112,44 @@ function decideByVote(
 	if (!tally || !isStable(tally)) return null;
 	const evidence = collectEvidence(catalog, selectObservationsSince(observations, tally.serial));
 	const outcome = lookupSerial(catalog, createTextReading(tally, observations), evidence);
-	const rivalSerials = findRivalSerials(tally.serial, listVotes(observations));
+	const alternativeSerials = findAlternativeSerials(tally.serial, listVotes(observations));
 
-	const isConfirmed = outcome.kind === "exact" && (outcome.isOemMatch || outcome.isFamilyMatch);
-	const isTrusted = isConfirmed
-		? findUnits(catalog, rivalSerials).every(
-				(rival) => findConflict(catalog, rival, evidence) !== null,
-			)
-		: rivalSerials.length === 0 &&
-			isFullyLegible(tally) &&
-			(isConclusive(tally, outcome.kind === "exact") || isTimedOut);
-	return isTrusted ? outcome : null;
+	const isExact = outcome.kind === "exact";
+	if (isExact && (outcome.isOemMatch || outcome.isFamilyMatch)) {
+		const isAmbiguous = findUnits(catalog, alternativeSerials).some(
+			(unit) => findConflict(catalog, unit, evidence) === null,
+		);
+		return isAmbiguous ? null : outcome;
+	}
+	if (alternativeSerials.length > 0 || !isSerialLegible(tally)) return null;
+	return isTimedOut || isConclusive(tally, isExact) ? outcome : null;
 }
 
-/** Opens the best that the evidence supports. */
+/** Returns the best outcome that the evidence supports. */
 function decideAtTimeout(catalog: Catalog, observations: Observations): ScanOutcome | null {
 	// An OEM number that was read only once may confirm a reading. It suggests no unit by itself.
-	const { oemUnits } = collectEvidence(catalog, observations, 1);
-	const { familyId } = collectEvidence(catalog, observations);
+	const evidence = collectEvidence(catalog, observations, { minOemReadCount: 1 });
 	return (
-		decideByOemNumber(catalog, observations, { oemUnits, familyId }) ??
-		suggestBestReading(catalog, observations)
+		decideByOemNumber(catalog, observations, evidence) ?? suggestBestReading(catalog, observations)
 	);
 }
 
 function suggestBestReading(catalog: Catalog, observations: Observations): ScanOutcome | null {
 	const tally = fuseVotes(observations);
-	const isRepeated = tally !== null && listWins(tally).length > 1;
-	const ownObservations = isRepeated
+	const isRepeated = tally !== null && listMatchingVotes(tally).length > 1;
+	const serialObservations = isRepeated
 		? selectObservationsSince(observations, tally.serial)
 		: observations;
-	const outcome = lookupUnsettledReading(
+	const outcome = lookupUnstableReading(
 		catalog,
-		tally ? createUnsettledReading(tally, observations) : createReadingWithoutSerial(observations),
-		collectEvidence(catalog, ownObservations),
+		tally ? createUnstableReading(tally, observations) : createReadingWithoutSerial(observations),
+		collectEvidence(catalog, serialObservations),
 	);
 	// A single vote that matches nothing is more likely noise than an unknown unit.
 	return outcome.kind === "notFound" && !isRepeated ? null : outcome;
 }
 
-/** Offers the units of two labels in one frame. The frame's other facts could belong to either. */
+/** Offers the units of two labels in one frame. Its other evidence could belong to either. */
 function suggestCompetingSerials(catalog: Catalog, observation: Observation): ScanOutcome {
 	const units = findUnits(catalog, observation.competingSerials);
 	return suggestUnits(units, "multipleLabels", createCompetingReading(observation), NO_EVIDENCE);

@@ -1,6 +1,6 @@
 import { isDistinctiveFamilyName } from "@/domain/lookup/familyNames";
 import { hasFamilyOrOemNumber, type Observation } from "@/domain/scan/observation/observation";
-import { isCleanVote } from "@/domain/scan/observation/serialVote";
+import { isVerbatimVote } from "@/domain/scan/observation/serialVote";
 import { fuseVotes } from "@/domain/scan/voting/voteFusion";
 
 const FUEL_PUMP_VOTE_PREFIX = "0261S20";
@@ -8,7 +8,7 @@ const LETTER_S_PREFIX_PATTERN = /261\W*[S$]/i;
 
 /**
  * Fuel pumps are numbered "0 261 520", and OCR often reads the S of the ECU prefix "0 261 S20" as
- * 5. One read of the letter, or any fact besides the serial's text, identifies the ECU.
+ * 5. One read of the letter, a family, an OEM number or a decoded serial identifies the ECU.
  */
 function isFuelPump(observations: readonly Observation[]): boolean {
 	if (!fuseVotes(observations)?.serial.startsWith(FUEL_PUMP_VOTE_PREFIX)) return false;
@@ -20,25 +20,31 @@ function isFuelPump(observations: readonly Observation[]): boolean {
 	);
 }
 
-/**
- * Returns false for other suppliers' units and for other Bosch parts. A repaired serial, an OEM
- * number in text or a short family name is no proof: their labels produce these too.
- */
-export function isBoschEcu(observations: readonly Observation[]): boolean {
+/** Returns true when at least as many frames show another Bosch part as a serial or a family. */
+function isOtherBoschPart(observations: readonly Observation[]): boolean {
 	const ecuReads = observations.filter(({ vote, familyIds }) => vote || familyIds.length > 0);
 	const otherPartReads = observations.filter(
-		({ isOtherPart, vote }) => isOtherPart && !(vote && isCleanVote(vote)),
+		({ isOtherPart, vote }) => isOtherPart && !(vote && isVerbatimVote(vote)),
 	);
-	if (otherPartReads.length > 0 && otherPartReads.length >= ecuReads.length) return false;
-	if (isFuelPump(observations)) return false;
+	return otherPartReads.length > 0 && otherPartReads.length >= ecuReads.length;
+}
 
+/** Other suppliers' labels also yield repaired serials, OEM numbers and short family names. */
+function hasBoschEvidence(observations: readonly Observation[]): boolean {
 	const hasOnlyCodes = observations.every((observation) => observation.rawText === "");
 	return observations.some(
 		({ vote, hasBoschName, familyIds, codeReading, codeOemNumbers }) =>
 			hasBoschName ||
-			(vote && isCleanVote(vote)) ||
+			(vote && isVerbatimVote(vote)) ||
 			familyIds.some(isDistinctiveFamilyName) ||
 			codeReading ||
 			(codeOemNumbers.length > 0 && hasOnlyCodes),
+	);
+}
+
+/** Returns false for other suppliers' units and for other Bosch parts. */
+export function isBoschEcu(observations: readonly Observation[]): boolean {
+	return (
+		hasBoschEvidence(observations) && !isOtherBoschPart(observations) && !isFuelPump(observations)
 	);
 }

@@ -64,7 +64,7 @@ it.each([
 	expect(readSerials(line)).toEqual([]);
 });
 
-it("tells an ABS number from a petrol serial that lost its 1", () => {
+it("distinguishes an ABS number from a petrol serial that lost its 1", () => {
 	expect(hasOtherPartNumber([createDigitLine("0 265 231 732")])).toBe(true);
 	expect(hasOtherPartNumber([createDigitLine("026S14793")])).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { hasEcuPrefix, SERIAL_LENGTH, UNREAD_CHARACTER } from "@/domain/serial/serial";
 import type { DigitLine } from "./digitLine";
 import { hasOtherPartPrefix, repairPrefix } from "./repairPrefix";
-import { isCleanVote, type SerialVote } from "./serialVote";
+import { isVerbatimVote, type SerialVote } from "./serialVote";
 
 /**
  * The 2 of "281", "261" or "280", possibly misread. The zero before it is no anchor, since OCR
@@ -10,14 +10,16 @@ import { isCleanVote, type SerialVote } from "./serialVote";
 const ANCHOR_PATTERN = /2(?=[345689?][017?])/g;
 /** A vote with more unread positions is little more than a prefix, which fits any label. */
 const MAX_UNREAD_COUNT = 3;
+/** OCR can return each of the last two groups as a line of its own. */
+const MAX_CONTINUATION_LINE_COUNT = 2;
 /** Recent petrol serials end in letters ("0261S100DW"), which must not be taken for digits. */
 const LETTER_ENDING_PATTERN = /^0261S[1-9]\d\d(?![\dOISB]\d|\d[OISB]|[OI]{2})[\dA-Z]{2}$/;
-/** A build date and the software number after it imitate these serials: "10-28 1039S12257". */
+/** A build date and the software number after it resemble these serials: "10-28 1039S12257". */
 const SOFTWARE_NUMBER_PATTERN = /^028103[79?]/;
 
 /**
  * Returns the SERIAL_LENGTH or fewer digits from `startIndex`, which is -1 for a dropped zero.
- * A word that starts in the last two positions and runs past them is the next field, pulled in by
+ * A word that starts in the last two positions and runs past them is the next field, shifted in by
  * a dropped digit: "0 281 012 34 944".
  */
 function readDigits({ digits, wordBoundaries }: DigitLine, startIndex: number): string {
@@ -67,7 +69,7 @@ function createVote(head: string, continuation: string): SerialVote | null {
 	};
 }
 
-/** Inside a longer word, other numbers imitate a damaged serial too often to allow any repair. */
+/** Inside a longer word, other numbers resemble a damaged serial too often to allow any repair. */
 function isPlausibleVote(
 	vote: SerialVote,
 	{ wordBoundaries }: DigitLine,
@@ -76,7 +78,7 @@ function isPlausibleVote(
 	const isWordStart =
 		wordBoundaries.includes(startIndex) || wordBoundaries.includes(startIndex + 1);
 	if (SOFTWARE_NUMBER_PATTERN.test(vote.serial)) return isWordStart && !vote.isRepaired;
-	return isWordStart || isCleanVote(vote);
+	return isWordStart || isVerbatimVote(vote);
 }
 
 function restoreLetterEnding(vote: SerialVote, line: DigitLine, startIndex: number): SerialVote {
@@ -90,13 +92,16 @@ function restoreLetterEnding(vote: SerialVote, line: DigitLine, startIndex: numb
 export function extractSerials(lines: readonly DigitLine[]): SerialVote[] {
 	const votes: SerialVote[] = [];
 	for (const [lineIndex, line] of lines.entries()) {
+		const nextLines = lines.slice(lineIndex + 1, lineIndex + 1 + MAX_CONTINUATION_LINE_COUNT);
 		let previousEndIndex = -1;
 		for (const anchor of line.digits.matchAll(ANCHOR_PATTERN)) {
 			const startIndex = anchor.index - 1;
 			const head = readDigits(line, startIndex);
 			const isAtLineEnd = startIndex + head.length === line.digits.length;
-			const nextLines = isAtLineEnd ? lines.slice(lineIndex + 1, lineIndex + 3) : [];
-			const vote = createVote(head, readContinuation(nextLines, SERIAL_LENGTH - head.length));
+			const continuation = isAtLineEnd
+				? readContinuation(nextLines, SERIAL_LENGTH - head.length)
+				: "";
+			const vote = createVote(head, continuation);
 			if (!vote || !isPlausibleVote(vote, line, startIndex)) continue;
 			// The last group of "0 281 012 281 810" does not start a second serial.
 			if (anchor.index < previousEndIndex) continue;

@@ -3,7 +3,7 @@ import type { Serial } from "@/domain/serial/serial";
 import type { CodeText } from "./codeReading";
 import type { SerialVote } from "./serialVote";
 
-/** The facts in one frame. Its size is bounded, whatever the size of the frame. */
+/** The evidence in one frame. Its size is bounded, whatever the size of the frame. */
 export type Observation = {
 	/** True for an OCR result, and for a code scan in Code only mode. Timeouts count these. */
 	isRecognition: boolean;
@@ -12,6 +12,7 @@ export type Observation = {
 	codeText: CodeText | null;
 	/** The best serial in the text. An OCR result votes once. */
 	vote: SerialVote | null;
+	/** The first serial in a decoded code. */
 	codeReading: SerialReading | null;
 	/** The unrepaired serials of the text or of the codes when there are several, else empty. */
 	competingSerials: Serial[];
@@ -33,7 +34,7 @@ export function hasFamilyOrOemNumber(observation: Observation): boolean {
 }
 
 /** Returns true when `observation` has a serial, a family or an OEM number. */
-export function hasEcuFact(observation: Observation): boolean {
+export function hasEcuEvidence(observation: Observation): boolean {
 	const { vote, codeReading } = observation;
 	return vote !== null || codeReading !== null || hasFamilyOrOemNumber(observation);
 }

@@ -18,9 +18,9 @@ const OTHER_PART_PREFIXES = [
 const REPAIRABLE_PREFIXES = [...DIESEL_PREFIXES, "026120", "0261S0", "0261S1", "0261S2"];
 
 /** The group after "281" or "261" implies its middle digit, which allows a rare misreading. */
-const REDUNDANT_INDEX = 2;
+const IMPLIED_DIGIT_INDEX = 2;
 const UNREAD_CHARACTER_COST = 3;
-/** Allows one uncommon misreading together with one zero read as 8. */
+/** Allows one occasional misreading together with one zero read as 8. */
 const MAX_REPAIR_COST = 5.5;
 
 /** Ignores the leading zero, which OCR often drops. */
@@ -32,7 +32,8 @@ function getRepairCost(prefix: string, characters: string): number {
 			character === UNREAD_CHARACTER
 				? UNREAD_CHARACTER_COST
 				: getMisreadingCost(prefix.charAt(index), character);
-		if (cost >= RARE_MISREADING_COST && index !== REDUNDANT_INDEX) return Number.POSITIVE_INFINITY;
+		if (cost >= RARE_MISREADING_COST && index !== IMPLIED_DIGIT_INDEX)
+			return Number.POSITIVE_INFINITY;
 		totalCost += cost;
 	}
 	return totalCost;

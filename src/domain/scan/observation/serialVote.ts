@@ -1,4 +1,7 @@
-import { type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { isCompleteSerial, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+
+/** The last two groups of a serial: "012 345". */
+export const SUFFIX_LENGTH = 6;
 
 /** A serial as one OCR result shows it. */
 export type SerialVote = {
@@ -14,13 +17,14 @@ export type SerialVote = {
 };
 
 export function isCompleteVote(vote: SerialVote): boolean {
-	return !vote.serial.includes(UNREAD_CHARACTER);
+	return isCompleteSerial(vote.serial);
 }
 
-export function isCleanVote(vote: SerialVote): boolean {
+export function isVerbatimVote(vote: SerialVote): boolean {
 	return isCompleteVote(vote) && !vote.isRepaired;
 }
 
+/** A possible zero matches both "0" and the digit that was read. */
 export function hasCharacterAt(vote: SerialVote, index: number, character: string): boolean {
 	return (
 		vote.serial[index] === character ||

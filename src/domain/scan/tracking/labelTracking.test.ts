@@ -1,5 +1,5 @@
 import { createCodeFrame, createFrameScanner, repeatText } from "@test/scanFrames";
-import { LABEL_GONE_RECOGNITION_COUNT, TIMEOUT_RECOGNITION_COUNT } from "./labelTracking";
+import { LABEL_LOST_RECOGNITION_COUNT, TIMEOUT_RECOGNITION_COUNT } from "./labelTracking";
 
 const scanFrames = createFrameScanner();
 const FIRST_LABEL = ["BOSCH", "0 281 012 345", "EDC16C2"];
@@ -29,7 +29,7 @@ describe("moving from one label to another", () => {
 		expect(outcome.kind).toBe("notFound");
 	});
 
-	it("does not hold the first label's family against a neighboring serial", () => {
+	it("finds no conflict between the first label's family and a neighboring serial", () => {
 		const { outcome } = scanFrames(repeatText(4, ...FIRST_LABEL), repeatText(15, "0 281 012 645"));
 		expect(outcome).toMatchObject({ kind: "exact", serial: "0281012645" });
 	});
@@ -59,15 +59,15 @@ describe("moving from one label to another", () => {
 		expect(outcome.serial).toBe("0281012345");
 	});
 
-	it("forgets the votes after LABEL_GONE_RECOGNITION_COUNT empty recognitions", () => {
+	it("forgets the votes after LABEL_LOST_RECOGNITION_COUNT empty recognitions", () => {
 		const scanWithGap = (gapLength) =>
 			scanFrames(
 				repeatText(4, ...FIRST_LABEL),
 				repeatText(gapLength),
 				repeatText(1, ...FIRST_LABEL),
 			);
-		expect(scanWithGap(LABEL_GONE_RECOGNITION_COUNT - 1).outcome.kind).toBe("exact");
-		expect(scanWithGap(LABEL_GONE_RECOGNITION_COUNT).outcome).toBeNull();
+		expect(scanWithGap(LABEL_LOST_RECOGNITION_COUNT - 1).outcome.kind).toBe("exact");
+		expect(scanWithGap(LABEL_LOST_RECOGNITION_COUNT).outcome).toBeNull();
 	});
 });
 

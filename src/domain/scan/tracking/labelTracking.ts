@@ -1,22 +1,22 @@
 import {
 	hasCompetingSerials,
-	hasEcuFact,
+	hasEcuEvidence,
 	listRecognitions,
 	listVotes,
 	type Observation,
 } from "@/domain/scan/observation/observation";
 import { isCompleteVote } from "@/domain/scan/observation/serialVote";
-import { MIN_WIN_COUNT } from "@/domain/scan/voting/voteFusion";
+import { MIN_MATCHING_VOTE_COUNT } from "@/domain/scan/voting/voteFusion";
 import { compareLabels } from "./compareLabels";
 
 /** Recognitions of one label after which the best available result opens. */
 export const TIMEOUT_RECOGNITION_COUNT = 25;
-/** Consecutive recognitions without a sign of the label after which it has left the box. */
-export const LABEL_GONE_RECOGNITION_COUNT = 8;
+/** Consecutive recognitions that do not detect the label after which it has left the box. */
+export const LABEL_LOST_RECOGNITION_COUNT = 8;
 /** Recognitions of a different ECU label, with none of this one between, that replace it. */
 const LABEL_CHANGE_RECOGNITION_COUNT = 2;
 /** Recognitions with a single serial after which a second label has left the box. */
-const SECOND_LABEL_GONE_RECOGNITION_COUNT = 5;
+const SECOND_LABEL_LOST_RECOGNITION_COUNT = 5;
 /** A label that became legible within this many recognitions is still coming into focus. */
 const FOCUS_RECOGNITION_COUNT = 3;
 /** Bounds the code scans that arrive between recognitions. */
@@ -26,11 +26,11 @@ const MAX_OBSERVATION_COUNT = 4 * TIMEOUT_RECOGNITION_COUNT;
 export type TrackedLabel = {
 	/** Oldest first. Empty when there is no label. */
 	observations: readonly Observation[];
-	/** The observations since one seemed to show a different label. The next ones decide. */
+	/** Observations of a possibly different label, which later join or replace `observations`. */
 	pendingObservations: readonly Observation[];
 	/** How many of `pendingObservations` show a different ECU label. */
 	differentCount: number;
-	/** Consecutive recognitions without a sign of the label. */
+	/** Consecutive recognitions that do not detect the label. */
 	missCount: number;
 	/** True once a code scan has run on this label. */
 	hasCodeScan: boolean;
@@ -41,11 +41,11 @@ export function createTrackedLabel(observations: readonly Observation[] = []): T
 	return { observations, pendingObservations: [], differentCount: 0, missCount: 0, hasCodeScan };
 }
 
-/** The facts of a frame with two labels belong to neither, so they go when one label leaves. */
+/** Drops the frames with two labels once one label remains: their evidence could be the other's. */
 function dropSecondLabel(observations: readonly Observation[]): readonly Observation[] {
 	const lastIndex = observations.findLastIndex(hasCompetingSerials);
 	const later = observations.slice(lastIndex + 1);
-	return listRecognitions(later).length >= SECOND_LABEL_GONE_RECOGNITION_COUNT
+	return listRecognitions(later).length >= SECOND_LABEL_LOST_RECOGNITION_COUNT
 		? later
 		: observations;
 }
@@ -64,17 +64,17 @@ function acceptObservation(label: TrackedLabel, observation: Observation): Track
 	return { ...extendedLabel, hasCodeScan: label.hasCodeScan || extendedLabel.hasCodeScan };
 }
 
-/** Holds `observation` back, since one blurred frame can look like a different label. */
+/** Buffers `observation`, since one blurred frame can look like a different label. */
 function deferObservation(
 	label: TrackedLabel,
 	observation: Observation,
 	isDifferent: boolean,
 ): TrackedLabel {
 	const pendingObservations = dropOldObservations([...label.pendingObservations, observation]);
-	const differentCount = label.differentCount + Number(isDifferent && hasEcuFact(observation));
+	const differentCount = label.differentCount + Number(isDifferent && hasEcuEvidence(observation));
 	const isReplaced =
 		differentCount >= LABEL_CHANGE_RECOGNITION_COUNT ||
-		listRecognitions(pendingObservations).length >= LABEL_GONE_RECOGNITION_COUNT;
+		listRecognitions(pendingObservations).length >= LABEL_LOST_RECOGNITION_COUNT;
 	return isReplaced
 		? createTrackedLabel(pendingObservations)
 		: { ...label, pendingObservations, differentCount };
@@ -82,19 +82,22 @@ function deferObservation(
 
 /** Adds `observation`, and forgets the observations of any label that has left the box. */
 export function trackLabel(label: TrackedLabel, observation: Observation): TrackedLabel {
-	const identifying = label.observations.filter((each) => hasEcuFact(each) || each.isOtherPart);
-	const comparison = compareLabels(observation, identifying);
-	const showsLabel = comparison === "same" || hasEcuFact(observation) || observation.hasBoschName;
-	const missCount = showsLabel ? 0 : label.missCount + Number(observation.isRecognition);
-	if (!showsLabel) {
-		const isGone = label.observations.length === 0 || missCount >= LABEL_GONE_RECOGNITION_COUNT;
-		if (isGone) return { ...createTrackedLabel(), missCount };
+	const identifyingObservations = label.observations.filter(
+		(each) => hasEcuEvidence(each) || each.isOtherPart,
+	);
+	const comparison = compareLabels(observation, identifyingObservations);
+	const isLabelDetected =
+		comparison === "same" || hasEcuEvidence(observation) || observation.hasBoschName;
+	const missCount = isLabelDetected ? 0 : label.missCount + Number(observation.isRecognition);
+	if (!isLabelDetected) {
+		const isLost = label.observations.length === 0 || missCount >= LABEL_LOST_RECOGNITION_COUNT;
+		if (isLost) return { ...createTrackedLabel(), missCount };
 		if (!observation.isRecognition) return { ...label, hasCodeScan: true };
 	}
 
 	const isDifferent = comparison === "different";
-	const isInDoubt = comparison === "unknown" ? label.pendingObservations.length > 0 : isDifferent;
-	const nextLabel = isInDoubt
+	const shouldDefer = comparison === "unknown" ? label.pendingObservations.length > 0 : isDifferent;
+	const nextLabel = shouldDefer
 		? deferObservation(label, observation, isDifferent)
 		: acceptObservation(label, observation);
 	return { ...nextLabel, missCount };
@@ -116,14 +119,16 @@ export function dropPreviousLabel(observations: readonly Observation[]): readonl
 	return observations.slice(startIndex);
 }
 
-/** Returns true when the label has had its time, unless it is only now becoming legible. */
+/** Returns true after TIMEOUT_RECOGNITION_COUNT recognitions, unless the label just became legible. */
 export function hasTimedOut(observations: readonly Observation[]): boolean {
 	const recognitions = listRecognitions(observations);
 	if (recognitions.length < TIMEOUT_RECOGNITION_COUNT) return false;
 	const recent = recognitions.slice(-FOCUS_RECOGNITION_COUNT);
-	const hasEarlierFact = observations.some((each) => hasEcuFact(each) && !recent.includes(each));
-	const isGainingVotes =
+	const hasEarlierEvidence = observations.some(
+		(each) => hasEcuEvidence(each) && !recent.includes(each),
+	);
+	const isVoteInProgress =
 		listVotes(recent).some(isCompleteVote) &&
-		listVotes(recognitions).filter(isCompleteVote).length < MIN_WIN_COUNT;
-	return hasEarlierFact && !isGainingVotes;
+		listVotes(recognitions).filter(isCompleteVote).length < MIN_MATCHING_VOTE_COUNT;
+	return hasEarlierEvidence && !isVoteInProgress;
 }

@@ -1,24 +1,31 @@
-import { getMisreadingCost } from "@/domain/lookup/misreading";
+import { getMisreadingCost, OCCASIONAL_MISREADING_COST } from "@/domain/lookup/misreading";
 import { listVotes, type Observation } from "@/domain/scan/observation/observation";
 import {
 	hasCharacterAt,
-	isCleanVote,
 	isCompleteVote,
+	isVerbatimVote,
 	isVoteFor,
 	type SerialVote,
+	SUFFIX_LENGTH,
 } from "@/domain/scan/observation/serialVote";
 import type { SerialReading } from "@/domain/scan/types";
-import { SERIAL_LENGTH, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import {
+	isCompleteSerial,
+	SERIAL_LENGTH,
+	type Serial,
+	UNREAD_CHARACTER,
+} from "@/domain/serial/serial";
 
 const VOTE_WINDOW_SIZE = 20;
-export const MIN_WIN_COUNT = 5;
-const MIN_WIN_SHARE = 0.6;
-/** Partial votes and fragments are wins too, so each position needs reads of its own. */
+/** A stable serial has this count and this share of the votes in the window. */
+export const MIN_MATCHING_VOTE_COUNT = 5;
+const MIN_VOTE_SHARE = 0.6;
+/** Partial votes and fragments match too, so each position needs reads of its own. */
 const MIN_POSITION_READ_COUNT = 2;
 
-const FLAWED_VOTE_WEIGHT = 0.5;
-/** One known misreading. */
-const MAX_FRAGMENT_COST = 4;
+const PARTIAL_OR_REPAIRED_VOTE_WEIGHT = 0.5;
+/** The characters at the end of a fragment that must match exactly. */
+const FRAGMENT_ANCHOR_LENGTH = 4;
 
 /** The votes on one label, counted for `serial`. */
 export type Tally = {
@@ -29,7 +36,7 @@ export type Tally = {
 };
 
 function getVoteWeight(vote: SerialVote): number {
-	return isCleanVote(vote) ? 1 : FLAWED_VOTE_WEIGHT;
+	return isVerbatimVote(vote) ? 1 : PARTIAL_OR_REPAIRED_VOTE_WEIGHT;
 }
 
 /**
@@ -50,21 +57,29 @@ function fusePosition(votes: readonly SerialVote[], index: number): string {
 	return characters[costs.indexOf(Math.min(...costs))] ?? UNREAD_CHARACTER;
 }
 
-/** The last two groups of a serial ("012 345") imply its first two, which glare often hides. */
+/**
+ * A fragment is the suffix of `serial` with at most one known misreading, before its anchor. It
+ * implies the prefix, which glare often hides.
+ */
 function hasFragment({ vote, digits }: Observation, serial: Serial): boolean {
-	if ((vote && isCompleteVote(vote)) || serial.includes(UNREAD_CHARACTER)) return false;
-	const index = digits.indexOf(serial.slice(-4), 2);
-	if (index === -1) return false;
-	const cost =
-		getMisreadingCost(serial.charAt(4), digits.charAt(index - 2)) +
-		getMisreadingCost(serial.charAt(5), digits.charAt(index - 1));
-	return cost <= MAX_FRAGMENT_COST;
+	if ((vote && isCompleteVote(vote)) || !isCompleteSerial(serial)) return false;
+	const headLength = SUFFIX_LENGTH - FRAGMENT_ANCHOR_LENGTH;
+	const suffix = serial.slice(-SUFFIX_LENGTH);
+	const startIndex = digits.indexOf(suffix.slice(headLength), headLength) - headLength;
+	if (startIndex < 0) return false;
+	let cost = 0;
+	for (let index = 0; index < headLength; index++) {
+		cost += getMisreadingCost(suffix.charAt(index), digits.charAt(startIndex + index));
+	}
+	return cost <= OCCASIONAL_MISREADING_COST;
 }
 
 export function tallyVotes(observations: readonly Observation[], serial: Serial): Tally {
-	const voters = observations.filter((observation) => !hasFragment(observation, serial));
-	const votes = listVotes(voters).slice(-VOTE_WINDOW_SIZE);
-	return { serial, votes, fragmentCount: observations.length - voters.length };
+	const votingObservations = observations.filter(
+		(observation) => !hasFragment(observation, serial),
+	);
+	const votes = listVotes(votingObservations).slice(-VOTE_WINDOW_SIZE);
+	return { serial, votes, fragmentCount: observations.length - votingObservations.length };
 }
 
 /** Fuses the last VOTE_WINDOW_SIZE votes position by position. Returns null without a vote. */
@@ -75,40 +90,41 @@ export function fuseVotes(observations: readonly Observation[]): Tally | null {
 		fusePosition(votes, index),
 	);
 	const fusedTally = tallyVotes(observations, characters.join(""));
-	if (countFullReads(fusedTally) > 0) return fusedTally;
+	if (countCompleteReads(fusedTally) > 0) return fusedTally;
 
 	// Positions from different misreadings can add up to a serial that no frame has read.
 	const completeSerials = new Set(votes.filter(isCompleteVote).map((vote) => vote.serial));
 	const tallies = [...completeSerials].map((serial) => tallyVotes(observations, serial));
 	return (
-		tallies.sort((left, right) => countFullReads(right) - countFullReads(left))[0] ?? fusedTally
+		tallies.sort((left, right) => countCompleteReads(right) - countCompleteReads(left))[0] ??
+		fusedTally
 	);
 }
 
 /** Counts the recognitions that identify the tally's serial on their own. */
-export function countFullReads(tally: Tally): number {
-	return listWins(tally).filter(isCompleteVote).length + tally.fragmentCount;
+export function countCompleteReads(tally: Tally): number {
+	return listMatchingVotes(tally).filter(isCompleteVote).length + tally.fragmentCount;
 }
 
-export function listWins({ serial, votes }: Tally): SerialVote[] {
+export function listMatchingVotes({ serial, votes }: Tally): SerialVote[] {
 	return votes.filter((vote) => isVoteFor(vote, serial));
 }
 
 export function isStable(tally: Tally): boolean {
 	const { serial, votes, fragmentCount } = tally;
-	const wins = listWins(tally);
-	const hasWinShare = (winCount: number, voteCount: number) =>
-		winCount + fragmentCount >= MIN_WIN_SHARE * (voteCount + fragmentCount);
+	const matchingVotes = listMatchingVotes(tally);
+	const matchCount = matchingVotes.length + fragmentCount;
+	const completeCount = votes.filter(isCompleteVote).length + fragmentCount;
+	const isPositionRead = (character: string, index: number) =>
+		matchingVotes.filter((vote) => vote.serial[index] === character).length >=
+		MIN_POSITION_READ_COUNT;
 	return (
-		!serial.includes(UNREAD_CHARACTER) &&
-		wins.length + fragmentCount >= MIN_WIN_COUNT &&
-		hasWinShare(wins.length, votes.length) &&
-		// Partial votes agree with many serials, so they must not outvote complete ones.
-		hasWinShare(wins.filter(isCompleteVote).length, votes.filter(isCompleteVote).length) &&
-		[...serial].every(
-			(character, index) =>
-				wins.filter((vote) => vote.serial[index] === character).length >= MIN_POSITION_READ_COUNT,
-		)
+		isCompleteSerial(serial) &&
+		matchCount >= MIN_MATCHING_VOTE_COUNT &&
+		matchCount >= MIN_VOTE_SHARE * (votes.length + fragmentCount) &&
+		// Partial votes match many serials, so the share must also hold without them.
+		countCompleteReads(tally) >= MIN_VOTE_SHARE * completeCount &&
+		[...serial].every(isPositionRead)
 	);
 }
 
@@ -124,7 +140,7 @@ export function summarizeTally({
 	});
 	return {
 		serial,
-		uncertainIndexes: shares.flatMap((share, index) => (share < MIN_WIN_SHARE ? [index] : [])),
+		uncertainIndexes: shares.flatMap((share, index) => (share < MIN_VOTE_SHARE ? [index] : [])),
 		confidence: shares.reduce((sum, share) => sum + share, 0) / SERIAL_LENGTH,
 	};
 }
