@@ -1,4 +1,4 @@
-import { loadFixtureCatalog } from "@test/catalogs";
+import { createTestCatalog, loadFixtureCatalog } from "@test/catalogs";
 import { explainMatch } from "./explainMatch";
 import { parseQuery } from "./parseQuery";
 
@@ -23,6 +23,19 @@ it("returns the vehicle that the query matches", () => {
 
 it("returns the OEM number that the query matches", () => {
 	expect(explainSerial("0281013332", "96 539").oemNumber).toBe("9653958980");
+});
+
+it.each([
+	["03g 906 021 ab", "03G906021AB"],
+	["03g 906 021", "03G906021C"],
+])("for '%s', returns %s of two similar OEM numbers", (queryText, expected) => {
+	const testCatalog = createTestCatalog({
+		units: [
+			{ serial: "0281010001", familyId: "EDC16U1", oemNumbers: ["03G906021AB", "03G906021C"] },
+		],
+	});
+	const match = explainMatch(testCatalog, testCatalog.units[0], parseQuery(queryText));
+	expect(match.oemNumber).toBe(expected);
 });
 
 it("returns the hardware revision only if the query names it", () => {

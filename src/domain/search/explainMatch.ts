@@ -48,9 +48,10 @@ function matchesRevision({ model, familyId }: EcuUnit, query: SearchQuery): bool
 }
 
 function findOemNumber({ oemNumbers }: EcuUnit, query: SearchQuery): string | null {
-	const matches = listNumberFragments(query).flatMap((fragment) =>
-		oemNumbers.filter((oemNumber) => normalizeOemNumber(oemNumber).includes(fragment)),
-	);
 	// The shortest match is the closest: 03G906021 before 03G906021AB.
-	return matches.sort((left, right) => left.length - right.length)[0] ?? null;
+	const sortedOemNumbers = [...oemNumbers].sort((left, right) => left.length - right.length);
+	const matches = listNumberFragments(query).flatMap((fragment) =>
+		sortedOemNumbers.filter((oemNumber) => normalizeOemNumber(oemNumber).includes(fragment)),
+	);
+	return matches[0] ?? null;
 }

@@ -1,5 +1,6 @@
 import { normalizeTypedSerial } from "@/domain/serial/typedSerial";
-import { hasDisplacement, type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { listMixedQueries } from "./mixedQueries";
+import { hasDisplacement, type SearchQuery } from "./parseQuery";
 import { normalizeSearchText } from "./searchText";
 
 /** A shorter fragment occurs in too many numbers to mean anything. */
@@ -18,10 +19,13 @@ export function getNumberFragments(query: SearchQuery): NumberFragments | null {
 	return { serial: serial.startsWith(SERIAL_START) ? serial : text, oemNumber: text };
 }
 
-/** Returns every fragment through which the query can match a number, with or without its names. */
+/** Returns every fragment through which the query can match a number, longest first. */
 export function listNumberFragments(query: SearchQuery): string[] {
-	const fragments = [query, splitMixedQuery(query).numberQuery].map(getNumberFragments);
-	return [...new Set(fragments.flatMap((item) => (item ? [item.serial, item.oemNumber] : [])))];
+	const numberQueries = [query, ...listMixedQueries(query).map(({ numberQuery }) => numberQuery)];
+	const fragments = numberQueries
+		.map(getNumberFragments)
+		.flatMap((item) => (item ? [item.serial, item.oemNumber] : []));
+	return [...new Set(fragments)].sort((left, right) => right.length - left.length);
 }
 
 /** Keeps a separator only between digits, so that EDC16C3-4.1 differs from EDC16C34-1. */

@@ -4,14 +4,13 @@ import { formatTokens, formatWords, joinTokens, splitWords } from "./tokens";
 /** Bounds the work for pasted text. The longest OEM number, typed with spaces, has fewer words. */
 const MAX_WORD_COUNT = 24;
 const DISPLACEMENT_PATTERN = /^[1-9][.,]\d(?![\d.,])/;
-const NUMBER_GROUP_PATTERN = /^\d|\d{3}/;
 /** Where a space is missing in "golf1.9", "1.8t" and "c220cdi". */
 const MISSING_SPACE_PATTERN = /(?<=[a-z]{4})(?=\d)|(?<=^\d[.,]\d)(?=[a-z])|(?<=\d)(?=[a-z]{3})/;
 
 export type SearchTerm = {
 	/** Occurs in the `searchText` of each name that the term matches: " edc 17 c". */
 	prefixText: string;
-	/** Occurs only if the match is not cut short: " edc 17 c ". */
+	/** Occurs only if the match ends at a token boundary: " edc 17 c ". */
 	wholeText: string;
 };
 
@@ -37,7 +36,7 @@ export function createJoinedTerm(query: SearchQuery): SearchTerm | null {
 	return createTokenTerm(joinTokens(query.tokenText));
 }
 
-/** Lists each reading in which a single character belongs to a neighboring word: "audi a 3". */
+/** Lists each variant in which a single character is merged with an adjacent word: "audi a 3". */
 export function listMergedQueries({ words }: SearchQuery): SearchQuery[] {
 	return words.flatMap((word, index) => {
 		const nextWord = words[index + 1];
@@ -46,24 +45,16 @@ export function listMergedQueries({ words }: SearchQuery): SearchQuery[] {
 	});
 }
 
-/** Separates the groups of a part number from the names around it: "golf 03g 906 021". */
-export function splitMixedQuery({ words }: SearchQuery) {
-	return {
-		numberQuery: createQuery(words.filter(isNumberGroup)),
-		nameQuery: createQuery(words.filter((word) => !isNumberGroup(word))),
-	};
-}
-
 /** Returns true if a word is an engine size, such as "1.9" or "1,9". */
 export function hasDisplacement({ words }: SearchQuery): boolean {
-	return words.some((word) => DISPLACEMENT_PATTERN.test(word));
+	return words.some(isDisplacement);
 }
 
-function isNumberGroup(word: string): boolean {
-	return NUMBER_GROUP_PATTERN.test(word) && !DISPLACEMENT_PATTERN.test(word);
+export function isDisplacement(word: string): boolean {
+	return DISPLACEMENT_PATTERN.test(word);
 }
 
-function createQuery(words: readonly string[]): SearchQuery {
+export function createQuery(words: readonly string[]): SearchQuery {
 	const terms = words.map((word, index) =>
 		word.length === 1
 			? createCharacterTerm(word, index === words.length - 1)

@@ -1,6 +1,7 @@
+import { listMixedQueries, type MixedQuery } from "./mixedQueries";
 import { getNumberFragments, getRevisionFragment } from "./numberFragments";
 import { scoreFragment } from "./numberIndex";
-import { hasDisplacement, type SearchQuery, splitMixedQuery } from "./parseQuery";
+import { hasDisplacement, type SearchQuery } from "./parseQuery";
 import { scoreNames } from "./scoreNames";
 import {
 	multiplyScores,
@@ -16,7 +17,7 @@ export function scoreUnits(index: SearchIndex, query: SearchQuery): Scores | nul
 	const scores = addNumberScores(index, query, scoreUnitNames(index, query));
 	// The "2.3" of "edc15c7-2.3" is an engine size or a hardware revision.
 	if (scores !== null && !hasDisplacement(query)) return scores;
-	return addRevisionScores(index, query, scores) ?? scoreMixedQuery(index, query);
+	return addRevisionScores(index, query, scores) ?? scoreFirstMatchingSplit(index, query);
 }
 
 /** A unit scores as the best of its rows. */
@@ -61,10 +62,19 @@ function addRevisionScores(
 	return scoreFragment(index.revisions, fragment, revisionScores, scores) > 0 ? scores : nameScores;
 }
 
+function scoreFirstMatchingSplit(index: SearchIndex, query: SearchQuery): Scores | null {
+	for (const mixedQuery of listMixedQueries(query)) {
+		const scores = scoreMixedQuery(index, mixedQuery);
+		if (scores !== null) return scores;
+	}
+	return null;
+}
+
 /** Scores the units that match both the number and the names in "golf 03g 906 021". */
-function scoreMixedQuery(index: SearchIndex, query: SearchQuery): Scores | null {
-	const { numberQuery, nameQuery } = splitMixedQuery(query);
-	if (nameQuery.terms.length === 0) return null;
+function scoreMixedQuery(
+	index: SearchIndex,
+	{ numberQuery, nameQuery }: MixedQuery,
+): Scores | null {
 	const numberScores = addNumberScores(index, numberQuery, null);
 	const nameScores = numberScores && scoreUnitNames(index, nameQuery);
 	if (!nameScores) return null;

@@ -37,5 +37,6 @@ export function rankByScore<Item>(
 		if (bucket) bucket.push(items[index] as Item);
 		else itemsByScore[score] = [items[index] as Item];
 	}
+	// `Object.values` skips the unused scores of the sparse array.
 	return ([] as Item[]).concat(...Object.values(itemsByScore).reverse());
 }

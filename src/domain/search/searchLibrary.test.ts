@@ -37,6 +37,26 @@ describe("searchEcus", () => {
 		expect(searchSerials("audi 03g 906 021")).toEqual([]);
 	});
 
+	it.each([
+		["golf 03g 906 021 ab", { oemNumbers: ["03G906021AB"] }, "Golf"],
+		["03g 906 021 ab golf", { oemNumbers: ["03G906021AB"] }, "Golf"],
+		["sprinter a 646 150", { oemNumbers: ["A6461505072"] }, "Sprinter"],
+		["0 261 s04 390 golf", { serial: "0261S04390" }, "Golf"],
+		["coupe 406 0 281 010", {}, "406 Coupe"],
+		["406 coupe 0 281 010", {}, "406 Coupe"],
+		["0 281 010 406 coupe", {}, "406 Coupe"],
+	])("finds the bounds of the part number in '%s'", (queryText, fields, model) => {
+		const unit = { serial: "0281010001", vehicles: [{ make: "Make", model }], ...fields };
+		expect(searchSerials(queryText, indexUnits([unit]))).toEqual([unit.serial]);
+	});
+
+	it("does not read a group of an unknown part number as a model", () => {
+		const index = indexUnits([
+			{ serial: "0281010001", vehicles: [{ make: "Peugeot", model: "307" }] },
+		]);
+		expect(searchSerials("0 281 010 307", index)).toEqual([]);
+	});
+
 	it.each(["1.9", "1,9", "1.9 d", "1.9d"])("matches '%s' to engines only", (queryText) => {
 		const index = indexUnits([
 			{ serial: "0281019019", oemNumbers: ["038906019D"] },
