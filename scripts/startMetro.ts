@@ -1,12 +1,17 @@
 import { parseArgs } from "node:util";
+import { assertValidPort } from "./assertValidPort";
 import { CATALOG_OPTIONS, getCatalogDirectories } from "./catalog/catalogOptions";
 import { writeCatalogAssets } from "./catalog/writeCatalogAssets";
 import { createExpoSubprocess, runSubprocess } from "./native/subprocess";
 import { runCommand } from "./runCommand";
 
 runCommand(() => {
-	const { values } = parseArgs({ options: { ...CATALOG_OPTIONS, port: { type: "string" } } });
+	const { values } = parseArgs({
+		options: { ...CATALOG_OPTIONS, port: { type: "string", default: "8081" } },
+	});
+	assertValidPort(values.port);
 	writeCatalogAssets(getCatalogDirectories(values));
-	const portArguments = values.port === undefined ? [] : ["--port", values.port];
-	runSubprocess(createExpoSubprocess("development", ["start", "--dev-client", ...portArguments]));
+	runSubprocess(
+		createExpoSubprocess("development", ["start", "--dev-client", "--port", values.port]),
+	);
 });

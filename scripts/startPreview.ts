@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { parseArgs } from "node:util";
 import { spawnDevServer } from "@dev/browser/expoSubprocess";
+import { assertValidPort } from "./assertValidPort";
 import { CATALOG_OPTIONS, getCatalogDirectories } from "./catalog/catalogOptions";
 import { writeCatalogAssets } from "./catalog/writeCatalogAssets";
 import { runCommand } from "./runCommand";
@@ -9,7 +10,7 @@ runCommand(async () => {
 	const { values } = parseArgs({
 		options: { ...CATALOG_OPTIONS, port: { type: "string", default: "8081" } },
 	});
-	if (!/^\d+$/.test(values.port)) throw new Error(`--port "${values.port}" is not a number`);
+	assertValidPort(values.port);
 	writeCatalogAssets(getCatalogDirectories(values));
 	const server = spawnDevServer(values.port, "inherit");
 	// A signal that reaches only this process would otherwise leave the server running.

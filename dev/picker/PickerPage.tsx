@@ -61,6 +61,7 @@ export function PickerPage({ initialOptions }: { initialOptions: LaunchOptions }
 					title="Device"
 					groups={DEVICE_GROUPS}
 					selectedScenario={device}
+					// Removes the label, whose Result would cover the device state.
 					onSelect={({ id }) => launchApp({ scenario: id })}
 				/>
 				<section>

@@ -1,3 +1,4 @@
+import { MAX_RECORD_COUNT } from "@/domain/history/retention";
 import { createFakeStorage, type FakeStorage } from "../fakes/fakeStorage";
 import { generateRecords } from "../fakes/records";
 import { type StorageSeed, seedStorage } from "../fakes/seedStorage";
@@ -84,7 +85,8 @@ const historyScenarios: DeviceScenario[] = [
 		id: "full-history",
 		title: "5,000 records",
 		description: "The history is at its limit. Held in memory.",
-		createStorage: () => createSampleStorage({ records: generateRecords(5000, new Date()) }),
+		createStorage: () =>
+			createSampleStorage({ records: generateRecords(MAX_RECORD_COUNT, new Date()) }),
 	},
 	{
 		id: "history-off",

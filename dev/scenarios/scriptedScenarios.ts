@@ -9,7 +9,7 @@ type LabelScript = {
 	frameTexts?: string[][];
 };
 
-function scriptLabel(
+function createScriptedLabel(
 	lines: string[],
 	{ code, condition = "clean", frameTexts = [lines] }: LabelScript = {},
 ): Pick<LabelScenario, "labels" | "frames"> {
@@ -41,31 +41,31 @@ const resultScenarios: LabelScenario[] = [
 		id: "exact",
 		title: "Exact",
 		description: "The serial, the OEM number and the family all name one unit.",
-		...scriptLabel(TOURAN_LINES),
+		...createScriptedLabel(TOURAN_LINES),
 	},
 	{
 		id: "no-vehicles",
 		title: "No vehicles",
 		description: "The unit has no vehicles of its own, so Result lists those of its family.",
-		...scriptLabel(PLAIN_LINES),
+		...createScriptedLabel(PLAIN_LINES),
 	},
 	{
 		id: "caution-protection",
 		title: "Protection caution",
 		description: "The unit's family has a caution about tuning protection.",
-		...scriptLabel(GOLF_LINES),
+		...createScriptedLabel(GOLF_LINES),
 	},
 	{
 		id: "caution-locked",
 		title: "Lock caution",
 		description: "The unit's family has a caution about locked units.",
-		...scriptLabel(["BOSCH  05E 907 309 A", "0 261 S19 119", "BENZIN MG1CS011"]),
+		...createScriptedLabel(["BOSCH  05E 907 309 A", "0 261 S19 119", "BENZIN MG1CS011"]),
 	},
 	{
 		id: "qr",
 		title: "QR code",
 		description: "The text is misread. The QR code holds the serial and takes precedence.",
-		...scriptLabel(["BOSCH", "0 281 012 345", "EDC16C2"], {
+		...createScriptedLabel(["BOSCH", "0 281 012 345", "EDC16C2"], {
 			code: { format: "qr-code", value: "0281012345" },
 			condition: "dirty",
 			frameTexts: [["BOSCH", "0 281 012 845"]],
@@ -75,7 +75,7 @@ const resultScenarios: LabelScenario[] = [
 		id: "barcode",
 		title: "Barcode",
 		description: "A Code 39 barcode holds the serial.",
-		...scriptLabel(["BOSCH  96 539 589 80", "0 281 013 332", "EDC16C34"], {
+		...createScriptedLabel(["BOSCH  96 539 589 80", "0 281 013 332", "EDC16C34"], {
 			code: { format: "code-39", value: "0281013332" },
 		}),
 	},
@@ -83,19 +83,19 @@ const resultScenarios: LabelScenario[] = [
 		id: "family-only",
 		title: "Family only",
 		description: "The serial is not on file, and the label names the family.",
-		...scriptLabel(["BOSCH  Made in Germany", "0 281 039 774", "EDC17C46"]),
+		...createScriptedLabel(["BOSCH  Made in Germany", "0 281 039 774", "EDC17C46"]),
 	},
 	{
 		id: "not-found",
 		title: "Not found",
 		description: "Neither the serial nor a similar one is on file, and no family is printed.",
-		...scriptLabel(["BOSCH", "0 281 039 774", "Made in Germany"]),
+		...createScriptedLabel(["BOSCH", "0 281 039 774", "Made in Germany"]),
 	},
 	{
 		id: "same-label",
 		title: "Same label in view",
 		description: "Tap Scan again. The label is still in view and does not reopen by itself.",
-		...scriptLabel(["BOSCH  96 550 202 80", "0 281 011 234", "EDC16C3"]),
+		...createScriptedLabel(["BOSCH  96 550 202 80", "0 281 011 234", "EDC16C3"]),
 	},
 ];
 
@@ -104,13 +104,16 @@ const suggestionScenarios: LabelScenario[] = [
 		id: "near-miss",
 		title: "Not on file",
 		description: "A smudge turns a 3 into an 8. The right unit is suggested first.",
-		...scriptLabel(PLAIN_LINES, { condition: "dirty", frameTexts: [["BOSCH", "0 281 012 845"]] }),
+		...createScriptedLabel(PLAIN_LINES, {
+			condition: "dirty",
+			frameTexts: [["BOSCH", "0 281 012 845"]],
+		}),
 	},
 	{
 		id: "split-vote",
 		title: "Split vote",
 		description: "The frames keep disagreeing about the last digit.",
-		...scriptLabel(["BOSCH", "0 281 010 898", "Made in Germany"], {
+		...createScriptedLabel(["BOSCH", "0 281 010 898", "Made in Germany"], {
 			condition: "worn",
 			frameTexts: [
 				["BOSCH", "0 281 010 898"],
@@ -122,13 +125,16 @@ const suggestionScenarios: LabelScenario[] = [
 		id: "partial-reading",
 		title: "Partial reading",
 		description: "Glare hides the last digit in every frame.",
-		...scriptLabel(PLAIN_LINES, { condition: "glare", frameTexts: [["BOSCH", "0 281 012 34"]] }),
+		...createScriptedLabel(PLAIN_LINES, {
+			condition: "glare",
+			frameTexts: [["BOSCH", "0 281 012 34"]],
+		}),
 	},
 	{
 		id: "oem-conflict",
 		title: "OEM conflict",
 		description: "A scratch gives the serial of another unit. The OEM number exposes it.",
-		...scriptLabel(TOURAN_LINES, {
+		...createScriptedLabel(TOURAN_LINES, {
 			condition: "worn",
 			frameTexts: [["BOSCH", "03G 906 016 A", "0 281 010 732"]],
 		}),
@@ -137,19 +143,21 @@ const suggestionScenarios: LabelScenario[] = [
 		id: "family-conflict",
 		title: "Family conflict",
 		description: "The serial's unit belongs to another family than the label names.",
-		...scriptLabel(["BOSCH  Made in Germany", "0 281 012 345", "EDC16C39"], { condition: "worn" }),
+		...createScriptedLabel(["BOSCH  Made in Germany", "0 281 012 345", "EDC16C39"], {
+			condition: "worn",
+		}),
 	},
 	{
 		id: "oem-only",
 		title: "OEM number only",
 		description: "The serial is destroyed. The OEM number still identifies the unit.",
-		...scriptLabel(["BOSCH  03G 906 016 A", "", "DIESEL EDC16U1"], { condition: "worn" }),
+		...createScriptedLabel(["BOSCH  03G 906 016 A", "", "DIESEL EDC16U1"], { condition: "worn" }),
 	},
 	{
 		id: "typed-oem-number",
 		title: "Typed OEM number",
 		description: "Nothing is legible. Tap the keyboard button and type the label's ten digits.",
-		...scriptLabel(["96 539 589 80"], { condition: "glare", frameTexts: [[]] }),
+		...createScriptedLabel(["96 539 589 80"], { condition: "glare", frameTexts: [[]] }),
 	},
 ];
 
@@ -159,7 +167,7 @@ const hintScenarios: LabelScenario[] = [
 		id: "reading",
 		title: "Reading",
 		description: "Text recognition stalls after four frames, which holds the live strip mid-scan.",
-		labels: scriptLabel(PLAIN_LINES).labels,
+		labels: createScriptedLabel(PLAIN_LINES).labels,
 		frames: ["345", "845", "345", "945"]
 			.map((digits) => createFrame({ texts: ["BOSCH", `0 281 012 ${digits}`, "EDC16C2"] }))
 			.concat(STALLED_FRAMES),
@@ -168,27 +176,27 @@ const hintScenarios: LabelScenario[] = [
 		id: "low-light",
 		title: "Low light",
 		description: "Nothing is legible until the torch is on.",
-		labels: scriptLabel(PLAIN_LINES, { condition: "lowLight" }).labels,
+		labels: createScriptedLabel(PLAIN_LINES, { condition: "lowLight" }).labels,
 		frames: [createFrame({ lowLight: true })],
-		torchFrames: scriptLabel(PLAIN_LINES).frames,
+		torchFrames: createScriptedLabel(PLAIN_LINES).frames,
 	},
 	{
 		id: "other-supplier",
 		title: "No Bosch label",
 		description: "Another supplier's label. A hint appears after a few seconds, and nothing opens.",
-		...scriptLabel(["SIEMENS VDO  SID 803", "5WS40199F-T", "Made in France"]),
+		...createScriptedLabel(["SIEMENS VDO  SID 803", "5WS40199F-T", "Made in France"]),
 	},
 	{
 		id: "upside-down",
 		title: "Upside down",
 		description: "Nothing is legible. After several seconds, a hint says to turn the phone.",
-		...scriptLabel(PLAIN_LINES, { condition: "upsideDown", frameTexts: [[]] }),
+		...createScriptedLabel(PLAIN_LINES, { condition: "upsideDown", frameTexts: [[]] }),
 	},
 	{
 		id: "two-labels",
 		title: "Two labels",
 		description: "Two serials are in the guide box. Recognition then stalls, which holds the hint.",
-		labels: [TOURAN_LINES, GOLF_LINES].flatMap((lines) => scriptLabel(lines).labels),
+		labels: [TOURAN_LINES, GOLF_LINES].flatMap((lines) => createScriptedLabel(lines).labels),
 		frames: Array(10)
 			.fill(createFrame({ texts: [...TOURAN_LINES, ...GOLF_LINES] }))
 			.concat(STALLED_FRAMES),
@@ -197,7 +205,7 @@ const hintScenarios: LabelScenario[] = [
 		id: "unknown-code",
 		title: "Code without serial",
 		description: "Select Code mode. The code identifies nothing, so a hint suggests Auto.",
-		...scriptLabel(["0658 1409 0146"], {
+		...createScriptedLabel(["0658 1409 0146"], {
 			code: { format: "data-matrix", value: "065814090146140411230703" },
 		}),
 	},

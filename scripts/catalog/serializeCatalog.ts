@@ -21,7 +21,7 @@ import type { CatalogTables, Row } from "./tables";
 /** These sources imply support without stating it. */
 const INFERRED_EVIDENCE_TYPES: readonly EvidenceType[] = ["vehicle_list", "predecessor_tool"];
 
-/** Returns the asset text. It depends on the content of the rows only, not on their order. */
+/** Returns the catalog asset's text. It depends on the content of the rows only, not on their order. */
 export function serializeCatalog(tables: CatalogTables): string {
 	const [meta] = tables.meta;
 	if (!meta) throw new Error("tables.meta is empty, expected one row");

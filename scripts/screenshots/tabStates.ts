@@ -23,6 +23,10 @@ const waitForUnitRow = waitForRow(/^0 2 \d \d/);
 
 const libraryStates: ScreenState[] = [
 	{ name: "library-ecus", steps: [openLibrary, waitForText("library.sections.families")] },
+	{
+		name: "library-units",
+		steps: [openLibrary, selectOption("library.sections.units"), waitForUnitRow],
+	},
 	{ name: "library-search-family", steps: searchFamily },
 	{
 		name: "library-search-oem-number",

@@ -8,7 +8,7 @@ import {
 import type { Catalog, EcuUnit, Tool, ToolSupport, ToolSupportIndex, Vehicle } from "./types";
 
 /**
- * Parses and indexes the catalog asset. Throws if it is truncated, foreign or of another format.
+ * Parses and indexes the catalog asset. Throws if it is invalid JSON or has another format.
  * The catalog build has validated the rows, so start-up does not validate them again.
  */
 export function parseCatalog(assetText: string): Catalog {

@@ -9,7 +9,7 @@ type Generation = { generation: string | null; units: GenerationUnit[] };
 /** Groups the units of a model by generation and sorts them by engine. Unknown values come last. */
 export function listGenerations(catalog: Catalog, make: Make, model: string | null): Generation[] {
 	const unitsByGeneration = new Map<string | null, Map<EcuUnit, GenerationUnit>>();
-	for (const { unit, vehicle } of listApplications(catalog, make, model)) {
+	for (const { unit, vehicle } of listUnitVehiclePairs(catalog, make, model)) {
 		const { generation, engine } = vehicle;
 		const units = unitsByGeneration.get(generation) ?? new Map<EcuUnit, GenerationUnit>();
 		const entry = units.get(unit) ?? { unit, engines: [] };
@@ -24,7 +24,7 @@ export function listGenerations(catalog: Catalog, make: Make, model: string | nu
 }
 
 /** Returns each pair of a unit and a vehicle of the model, in the order of `catalog.vehicles`. */
-function listApplications(catalog: Catalog, make: Make, model: string | null) {
+function listUnitVehiclePairs(catalog: Catalog, make: Make, model: string | null) {
 	return listModelUnitIndexes(make, model)
 		.map((unitIndex) => catalog.units[unitIndex] as EcuUnit)
 		.flatMap((unit) =>

@@ -1,4 +1,5 @@
-import type { Catalog, Vehicle } from "@/domain/catalog/types";
+import type { Catalog } from "@/domain/catalog/types";
+import { listUnitVehicles } from "@/domain/catalog/vehicles";
 
 export type VehicleModel = {
 	make: string;
@@ -25,9 +26,7 @@ export function listMakes(catalog: Catalog): Make[] {
 		modelsByMake.set(make, models.set(model, new Set()));
 	}
 	catalog.units.forEach((unit, unitIndex) => {
-		const vehicles = unit.vehicleIndexes.map((index) => catalog.vehicles[index] as Vehicle);
-		for (const { make, model } of vehicles) {
-			if (model === null && vehicles.some((other) => other.make === make && other.model)) continue;
+		for (const { make, model } of listUnitVehicles(catalog, unit)) {
 			modelsByMake.get(make)?.get(model)?.add(unitIndex);
 		}
 	});

@@ -6,9 +6,9 @@ export type SupportedUnits = {
 	units: readonly EcuUnit[];
 	/** One value per item of `Catalog.units`: 1 if it is in `units`, else 0. */
 	mask: Uint8Array;
-	/** The number of units for which no source says either way. */
+	/** The number of units whose state is "unknown". */
 	unknownCount: number;
-	/** The number of units for which a source rules the mode out. */
+	/** The number of units whose state is "no". */
 	unsupportedCount: number;
 };
 
