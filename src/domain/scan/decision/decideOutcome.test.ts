@@ -164,6 +164,14 @@ describe("a persistent misreading", () => {
 		});
 	});
 
+	it("is not confirmed by the family when the plant code may be the last digit", () => {
+		const framePairs = Array(13).fill([
+			createTextFrame("BOSCH", "281 012 34", "EDC16C2"),
+			createTextFrame("BOSCH", "28101234558", "EDC16C2"),
+		]);
+		expect(scanFrames(...framePairs).outcome.kind).toBe("suggestions");
+	});
+
 	it("is ruled out when the family confirms the majority", () => {
 		const { outcome } = scanFrames(
 			repeatText(1, "0 281 012 845"),

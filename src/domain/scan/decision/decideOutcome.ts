@@ -109,7 +109,7 @@ function decideByVote(
 	isTimedOut: boolean,
 ): ScanOutcome | null {
 	const tally = fuseVotes(observations);
-	if (!tally || !isStable(tally)) return null;
+	if (!tally || !isStable(tally) || !isSerialLegible(tally)) return null;
 	const evidence = collectEvidence(catalog, selectObservationsSince(observations, tally.serial));
 	const outcome = lookupSerial(catalog, createTextReading(tally, observations), evidence);
 	const alternativeSerials = findAlternativeSerials(tally.serial, listVotes(observations));
@@ -121,7 +121,7 @@ function decideByVote(
 		);
 		return isAmbiguous ? null : outcome;
 	}
-	if (alternativeSerials.length > 0 || !isSerialLegible(tally)) return null;
+	if (alternativeSerials.length > 0) return null;
 	return isTimedOut || isConclusive(tally, isExact) ? outcome : null;
 }
 

@@ -18,6 +18,7 @@ it.each([
 	["a sensor whose 7 could be a misread 1", "0281007123"],
 	["a sensor with a zero read as 8", "0281082123"],
 	["a sensor whose 3 could be a misread 0", "0261230123"],
+	["an unread character whose removal gives another prefix", "0281?01899"],
 	["a prefix with too many misreadings", "0297812345"],
 ])("does not repair %s", (_description, digits) => {
 	expect(repairPrefix(digits)).toBeNull();

@@ -1,5 +1,5 @@
 import { getMisreadingCost, RARE_MISREADING_COST } from "@/domain/lookup/misreading";
-import { DIESEL_PREFIXES, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { DIESEL_PREFIXES, hasEcuPrefix, UNREAD_CHARACTER } from "@/domain/serial/serial";
 
 /** Bosch parts whose numbers resemble an ECU's. They are never repaired into an ECU prefix. */
 const OTHER_PART_PREFIXES = [
@@ -52,6 +52,8 @@ export function repairPrefix(characters: string): string | null {
 	const lowestCost = Math.min(...costs);
 	if (lowestCost > MAX_REPAIR_COST) return null;
 	const isAmbiguous =
+		// The unread character may be a scratch between two digits: "0281/01899".
+		(hasEcuPrefix(characters.replace(UNREAD_CHARACTER, "")) && !hasEcuPrefix(characters)) ||
 		costs.indexOf(lowestCost) !== costs.lastIndexOf(lowestCost) ||
 		OTHER_PART_PREFIXES.some((prefix) => getRepairCost(prefix, characters) <= lowestCost);
 	return isAmbiguous ? null : (REPAIRABLE_PREFIXES[costs.indexOf(lowestCost)] ?? null);
