@@ -1,7 +1,6 @@
-import { getTab } from "@test/screenActions";
 import { readFixtureCatalogAsset } from "@test/catalogs";
 import { renderApp } from "@test/renderApp";
-import { pressButton } from "@test/screenActions";
+import { getTab, pressButton } from "@test/screenActions";
 import { screen } from "@testing-library/react-native";
 
 describe("start-up", () => {

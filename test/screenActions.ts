@@ -30,6 +30,22 @@ export function setExposure(exposureEv: number) {
 	fireEvent(screen.getByLabelText("Exposure"), "valueChange", exposureEv + MAX_EXPOSURE_EV);
 }
 
+export function typeQuery(text: string) {
+	fireEvent.changeText(screen.getByRole("searchbox"), text);
+}
+
+/** Acts as a drag down, or a tap on the backdrop, of the sheet that contains `element`. */
+export function dismissSheet(element) {
+	fireEvent(element, "close");
+}
+
+/** Returns the serials of the mounted unit rows. */
+export function listUnitSerials() {
+	return screen
+		.queryAllByLabelText(/^0 2 /)
+		.map((text) => text.props["aria-label"].replaceAll(" ", ""));
+}
+
 export function getSerialInput() {
 	return screen.getByPlaceholderText("0 281 …");
 }

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { EXACT_LABEL } from "../labels";
 import { renderApp } from "../renderApp";
-import { openTab, pressButton } from "../screenActions";
+import { openTab, pressButton, typeQuery } from "../screenActions";
 
 it("5. scans and searches the Library without a network", async () => {
 	const accessNetwork = jest.fn(() => {
@@ -19,7 +19,7 @@ it("5. scans and searches the Library without a network", async () => {
 
 	pressButton("Back");
 	openTab("Library");
-	fireEvent.changeText(screen.getByRole("searchbox"), "skoda octavia");
+	typeQuery("skoda octavia");
 	await app.advanceTime(1000);
 	expect(screen.getByText(/^0 2\d\d /)).toHaveTextContent("0 281 012 846");
 	expect(accessNetwork).not.toHaveBeenCalled();

@@ -1,8 +1,5 @@
-import { createRecord } from "@test/records";
+import { createRecordAt } from "@test/records";
 import { groupRecordsByDay } from "./groupRecordsByDay";
-
-const createRecordAt = (localTime) =>
-	createRecord({ createdAt: new Date(localTime).toISOString() });
 
 describe("groupRecordsByDay", () => {
 	it("splits at local midnight", () => {

@@ -1,8 +1,5 @@
-import { createRecord } from "@test/records";
+import { createRecordAt } from "@test/records";
 import { DUPLICATE_SCAN_WINDOW_MS, findDuplicateRecord } from "./retention";
-
-const createRecordAt = (offsetMs, fields = {}) =>
-	createRecord({ createdAt: new Date(Date.UTC(2027, 0, 8) + offsetMs).toISOString(), ...fields });
 
 describe("findDuplicateRecord", () => {
 	const savedRecord = createRecordAt(0);

@@ -1,10 +1,9 @@
 import { loadBundledCatalog, readBundledCatalogAsset } from "@test/catalogs";
 import { EXACT_LABEL } from "@test/labels";
+import { WIDE_LENS } from "@test/lenses";
 import { createRecord } from "@test/records";
 import { renderApp } from "@test/renderApp";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-
-const WIDE_LENS = { lens: "wide", zoomFactor: 1, hasTorch: true, supportsExposure: true };
 
 /** Also waits for the lens list, which Settings loads on each focus. */
 async function pressControl(role, name) {

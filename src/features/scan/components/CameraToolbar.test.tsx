@@ -1,10 +1,10 @@
 import { EXACT_LABEL } from "@test/labels";
+import { WIDE_LENS } from "@test/lenses";
 import { readStoredRecords } from "@test/readStoredRecords";
 import { renderApp } from "@test/renderApp";
 import { pressButton, selectOption, setExposure, toggleSwitch } from "@test/screenActions";
 import { screen } from "@testing-library/react-native";
 
-const WIDE_LENS = { lens: "wide", zoomFactor: 1, hasTorch: true, supportsExposure: true };
 const LENS_WITHOUT_CONTROLS = {
 	lens: "ultraWide",
 	zoomFactor: null,

@@ -1,0 +1,1 @@
+export const WIDE_LENS = { lens: "wide", zoomFactor: 1, hasTorch: true, supportsExposure: true };
