@@ -6,7 +6,7 @@ import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { ToastHost } from "@/components/ui/ToastHost";
+import { ToastOverlay } from "@/components/ui/ToastOverlay";
 import { DatabaseUnavailableScreen } from "@/features/errors/DatabaseUnavailableScreen";
 import { ErrorBoundary } from "@/features/errors/ErrorBoundary";
 import { createI18n } from "@/i18n/createI18n";
@@ -88,7 +88,7 @@ function AppContent() {
 	return (
 		<CatalogContext value={loadState.catalog}>
 			<RootNavigator />
-			<ToastHost />
+			<ToastOverlay />
 		</CatalogContext>
 	);
 }

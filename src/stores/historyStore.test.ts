@@ -38,6 +38,25 @@ describe("saveRecord", () => {
 		expect(storage.writeCount).toBe(0);
 	});
 
+	it("gives the earlier record the better match of a duplicate, and keeps its note and label text", () => {
+		const savedRecord = { ...records[0], matchKind: "suggested" };
+		const { getState, expectRecords } = openStore([savedRecord]);
+		getState().saveRecord({
+			...savedRecord,
+			id: "typed",
+			matchKind: "manual",
+			note: "",
+			rawText: "",
+		});
+		expectRecords([{ ...savedRecord, matchKind: "manual" }]);
+	});
+
+	it("ignores the worse match of a duplicate", () => {
+		const { getState, expectRecords } = openStore();
+		getState().saveRecord({ ...records[0], id: "duplicate", matchKind: "suggested" });
+		expectRecords(records);
+	});
+
 	it("returns null and writes nothing while the history is off", () => {
 		const { getState, storage } = openStore(records, { isEnabled: false });
 		expect(getState().saveRecord(newRecord)).toBeNull();

@@ -1,5 +1,9 @@
 import { createStore } from "zustand/vanilla";
-import { findDuplicateRecord } from "@/domain/history/retention";
+import {
+	findDuplicateRecord,
+	hasBetterMatch,
+	mergeDuplicateRecords,
+} from "@/domain/history/retention";
 import type { ScanRecord } from "@/domain/history/types";
 import type { KeyValueStorage } from "@/services/services";
 import type { HistoryEntry } from "./storage/historyPage";
@@ -14,7 +18,8 @@ export type HistoryState = {
 	preloadNextPage: () => boolean;
 	/**
 	 * Returns the id under which the scan is in the history: its own, or that of the record which
-	 * it duplicates. Returns null when the history is off or the write failed.
+	 * it duplicates. A duplicate updates that record only if it has a better match.
+	 * Returns null when the history is off or a new record's write failed.
 	 */
 	saveRecord: (record: ScanRecord) => string | null;
 	/** Returns false for an unknown id or a failed write. */
@@ -64,8 +69,12 @@ export function createHistoryStore({ storage, onWriteError, isEnabled }: History
 			saveRecord: (record) => {
 				if (!isEnabled()) return null;
 				const duplicateRecord = findDuplicateRecord(get().records, record);
-				if (duplicateRecord) return duplicateRecord.id;
-				return commitWrite(() => historyStorage.appendRecord(record)) ? record.id : null;
+				if (!duplicateRecord)
+					return commitWrite(() => historyStorage.appendRecord(record)) ? record.id : null;
+				if (hasBetterMatch(record, duplicateRecord)) {
+					get().updateRecord(duplicateRecord.id, mergeDuplicateRecords(duplicateRecord, record));
+				}
+				return duplicateRecord.id;
 			},
 			updateRecord: (id, changes) => {
 				const entry = historyStorage.findEntry(id);

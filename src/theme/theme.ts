@@ -2,9 +2,9 @@ import { createContext, use } from "react";
 import { StyleSheet } from "react-native";
 import { type Colors, darkColors, lightColors } from "./colors";
 
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 
-export type Theme = {
+type Theme = {
 	colorScheme: ColorScheme;
 	colors: Colors;
 	/** `boxShadow` values. */

@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
+import { lookupCorrectedSerial } from "@/domain/history/correction";
+import { getRecordSerial } from "@/domain/history/retention";
 import { lookupTypedSerial } from "@/domain/lookup/lookupTypedSerial";
-import { formatSerial, SERIAL_LENGTH, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import { formatSerial, SERIAL_LENGTH, UNREAD_CHARACTER } from "@/domain/serial/serial";
 import {
 	formatTypedSerial,
 	normalizeTypedSerial,
@@ -15,22 +17,22 @@ import {
 } from "@/domain/serial/typedSerial";
 import { useCatalog } from "@/stores/CatalogContext";
 import type { LookupOrigin } from "@/stores/lookupStore";
+import { useLookupStore } from "@/stores/StoresContext";
 import { spacing } from "@/theme/layout";
 import { useOpenOutcome } from "./useOpenOutcome";
 
 type SerialFormProps = {
 	origin: LookupOrigin;
-	initialSerial?: Serial;
 	/** The form is the main action of its screen: it takes the focus and has the primary button. */
 	isPrimary: boolean;
 };
 
 /** Validates a typed serial, looks it up and opens the outcome. */
-export function SerialForm({ origin, initialSerial = "", isPrimary }: SerialFormProps) {
+export function SerialForm({ origin, isPrimary }: SerialFormProps) {
 	const { t } = useTranslation();
 	const catalog = useCatalog();
 	const openOutcome = useOpenOutcome();
-	const [text, setText] = useState(formatSerial(initialSerial));
+	const [text, setText] = useSerialDraft(origin);
 	const [isErrorVisible, setIsErrorVisible] = useState(false);
 	const typedSerial = parseTypedSerial(text);
 
@@ -45,8 +47,11 @@ export function SerialForm({ origin, initialSerial = "", isPrimary }: SerialForm
 			return;
 		}
 		Keyboard.dismiss();
-		const labelText = origin.kind === "correction" ? origin.record.rawText : "";
-		openOutcome(lookupTypedSerial(catalog, typedSerial.serial, labelText), origin);
+		const outcome =
+			origin.kind === "correction"
+				? lookupCorrectedSerial(catalog, typedSerial.serial, origin.record.rawText)
+				: lookupTypedSerial(catalog, typedSerial.serial);
+		openOutcome(outcome, origin);
 	}
 
 	return (
@@ -74,6 +79,17 @@ export function SerialForm({ origin, initialSerial = "", isPrimary }: SerialForm
 			/>
 		</View>
 	);
+}
+
+/** A correction starts with its record's serial. All other forms share one draft. */
+function useSerialDraft(origin: LookupOrigin) {
+	const isCorrection = origin.kind === "correction";
+	const draftKey = isCorrection ? origin.record.id : "newLookup";
+	const initialSerial = isCorrection ? getRecordSerial(origin.record) : null;
+	const draft = useLookupStore((state) => state.serialDrafts[draftKey]);
+	const setSerialDraft = useLookupStore((state) => state.setSerialDraft);
+	const setText = (text: string) => setSerialDraft(draftKey, text);
+	return [draft ?? formatSerial(initialSerial ?? ""), setText] as const;
 }
 
 function getErrorMessage(t: TFunction, typedSerial: TypedSerial): string | null {

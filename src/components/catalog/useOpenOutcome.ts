@@ -12,15 +12,24 @@ export function useOpenOutcome() {
 	const setSuggestions = useLookupStore((state) => state.setSuggestions);
 	const recordOutcome = useLookupStore((state) => state.recordOutcome);
 
-	return function openOutcome(outcome: FinalOutcome | SuggestionsOutcome, origin: LookupOrigin) {
-		// The screens of the previous lookup close, so that going back returns to the tabs.
+	/** Going back from the next screen then returns to the tabs. */
+	function closePreviousLookup() {
 		navigation.dispatch(StackActions.popTo("Tabs"));
-		if (outcome.kind === "suggestions") {
-			setSuggestions(outcome, origin);
-			navigation.navigate("Suggestions");
-		} else {
+	}
+
+	return function openOutcome(outcome: FinalOutcome | SuggestionsOutcome, origin: LookupOrigin) {
+		// A second tap can arrive after the first one has opened a screen.
+		if (!navigation.isFocused()) return;
+		if (outcome.kind !== "suggestions") {
+			closePreviousLookup();
 			recordOutcome(catalog, outcome, origin);
 			navigation.navigate("Result", { source: "lookup" });
+			return;
 		}
+		// The result under a correction stays, because the user may close Suggestions without a choice.
+		if (origin.kind === "correction") navigation.goBack();
+		else closePreviousLookup();
+		setSuggestions(outcome, origin);
+		navigation.navigate("Suggestions");
 	};
 }

@@ -10,8 +10,8 @@ import { useKeyboardHeight } from "./useKeyboardHeight";
 
 /** LegendList does work for each entry on each data change, so it receives them in pages. */
 const PAGE_ITEM_COUNT = 100;
-/** LegendList sizes its pool of containers from this, so it errs low. Headings count as rows. */
-const ESTIMATED_ROW_HEIGHT = 52;
+/** LegendList sizes its pool of containers from this, so it is a low estimate. */
+const ESTIMATED_ROW_HEIGHT_POINTS = 52;
 /** Scrolling closes the keyboard, and the first tap on a row presses that row. */
 const OPEN_KEYBOARD_PROPS = {
 	keyboardDismissMode: "on-drag",
@@ -21,7 +21,7 @@ const OPEN_KEYBOARD_PROPS = {
 type GroupedListProps<Item> = {
 	sections: readonly ListSection<Item>[];
 	/** Defaults to the index, so that new items re-render the rows instead of mounting new ones. */
-	getItemKey?: (item: Item, index: number) => string;
+	getItemKey?: (item: Item) => string;
 	renderItem: (item: Item) => ReactElement;
 	/** A change of this value, such as a new query, returns the list to its top. */
 	resetKey?: string;
@@ -35,7 +35,7 @@ type GroupedListProps<Item> = {
 /** A virtualized list that draws each section as a card. */
 export function GroupedList<Item>({
 	sections,
-	getItemKey = getIndexKey,
+	getItemKey,
 	renderItem,
 	resetKey,
 	header,
@@ -46,8 +46,8 @@ export function GroupedList<Item>({
 	const keyboardHeight = useKeyboardHeight();
 	const [maxItemCount, setMaxItemCount] = useState(PAGE_ITEM_COUNT);
 	const entries = useMemo(
-		() => flattenSections(sections, getItemKey, maxItemCount),
-		[sections, getItemKey, maxItemCount],
+		() => flattenSections(sections, maxItemCount, getItemKey),
+		[sections, maxItemCount, getItemKey],
 	);
 
 	const listRef = useRef<LegendListRef>(null);
@@ -73,13 +73,14 @@ export function GroupedList<Item>({
 
 	return (
 		<LegendList
+			ref={listRef}
 			data={entries}
 			extraData={renderItem}
 			renderItem={renderEntry}
 			keyExtractor={(entry) => entry.key}
 			getItemType={(entry) => entry.type}
-			estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-			drawDistance={2 * ESTIMATED_ROW_HEIGHT}
+			estimatedItemSize={ESTIMATED_ROW_HEIGHT_POINTS}
+			drawDistance={2 * ESTIMATED_ROW_HEIGHT_POINTS}
 			recycleItems={false}
 			onEndReached={appendPage}
 			onEndReachedThreshold={3}
@@ -94,10 +95,6 @@ export function GroupedList<Item>({
 			}}
 		/>
 	);
-}
-
-function getIndexKey(_item: unknown, index: number): string {
-	return String(index);
 }
 
 type CardSegmentProps = { isFirst: boolean; isLast: boolean; children: ReactElement };

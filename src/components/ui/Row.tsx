@@ -18,7 +18,6 @@ type RowProps = AccessibilityProps & {
 	/** Defaults to a chevron when the row has `onPress`. null shows nothing. */
 	accessory?: ReactNode;
 	onPress?: () => void;
-	onLongPress?: () => void;
 };
 
 export function Row({
@@ -28,7 +27,6 @@ export function Row({
 	detail,
 	accessory,
 	onPress,
-	onLongPress,
 	...accessibilityProps
 }: RowProps) {
 	const styles = useThemedStyles(themedStyles);
@@ -62,7 +60,6 @@ export function Row({
 		<Pressable
 			role="button"
 			onPress={onPress}
-			onLongPress={onLongPress}
 			style={({ pressed }) => [styles.row, pressed && styles.pressed]}
 			{...accessibilityProps}
 		>

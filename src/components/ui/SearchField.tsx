@@ -1,9 +1,10 @@
+import { useFocusEffect } from "@react-navigation/native";
 import debounce from "lodash.debounce";
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { radii, sizes, spacing } from "@/theme/layout";
 import { createThemedStyles, useThemedStyles } from "@/theme/theme";
 import { Icon } from "./Icon";
@@ -28,6 +29,7 @@ export function SearchField({ placeholder, initialQuery = "", onQueryChange }: S
 	const [isFocused, setIsFocused] = useState(false);
 	const reportQuery = useMemo(() => debounce(onQueryChange, SEARCH_DEBOUNCE_MS), [onQueryChange]);
 	useEffect(() => reportQuery.cancel, [reportQuery]);
+	useFocusEffect(dismissKeyboardOnBlur);
 
 	function changeText(nextText: string) {
 		setText(nextText);
@@ -61,6 +63,11 @@ export function SearchField({ placeholder, initialQuery = "", onQueryChange }: S
 			)}
 		</View>
 	);
+}
+
+/** A tap on a row keeps the keyboard open, where it would cover the next screen. */
+function dismissKeyboardOnBlur() {
+	return () => Keyboard.dismiss();
 }
 
 const themedStyles = createThemedStyles(({ colors }) => ({

@@ -7,7 +7,7 @@ const sections = [
 ];
 
 function listEntryKeys(maxItemCount) {
-	return flattenSections(sections, String, maxItemCount).map((entry) => entry.key);
+	return flattenSections(sections, maxItemCount, String).map((entry) => entry.key);
 }
 
 it("lists the heading and the items of each section that has items", () => {
@@ -19,8 +19,13 @@ it("applies maxItemCount across sections", () => {
 });
 
 it("does not mark an item as last when maxItemCount truncates its section", () => {
-	expect(flattenSections(sections, String, 1).at(-1)).toMatchObject({
+	expect(flattenSections(sections, 1, String).at(-1)).toMatchObject({
 		isFirst: true,
 		isLast: false,
 	});
+});
+
+it("gives the item at an index the same key in any section, without getItemKey", () => {
+	const getFirstItemKey = (section) => flattenSections([section], 1).at(-1).key;
+	expect(getFirstItemKey(sections[0])).toBe(getFirstItemKey(sections[2]));
 });

@@ -10,11 +10,14 @@ export type ListEntry<Item> =
 	| { type: "heading"; key: string; title: string; detail?: string }
 	| { type: "item"; key: string; item: Item; isFirst: boolean; isLast: boolean };
 
-/** Returns the headings and the first `maxItemCount` items. Empty sections are omitted. */
+/**
+ * Returns the headings and the first `maxItemCount` items. Empty sections are omitted. Without
+ * `getItemKey`, an item's key is its index in the result, whichever section it is in.
+ */
 export function flattenSections<Item>(
 	sections: readonly ListSection<Item>[],
-	getItemKey: (item: Item, index: number) => string,
 	maxItemCount: number,
+	getItemKey?: (item: Item) => string,
 ): ListEntry<Item>[] {
 	const entries: ListEntry<Item>[] = [];
 	let remainingItemCount = maxItemCount;
@@ -26,7 +29,7 @@ export function flattenSections<Item>(
 		includedItems.forEach((item, index) => {
 			entries.push({
 				type: "item",
-				key: `${key}/${getItemKey(item, index)}`,
+				key: getItemKey ? `${key}/${getItemKey(item)}` : `index/${entries.length}`,
 				item,
 				isFirst: index === 0,
 				isLast: index === items.length - 1,

@@ -15,7 +15,7 @@ type SuggestedOutcome = Candidate & { kind: "suggested"; reading: Reading };
 export type FinalOutcome = ExactOutcome | SuggestedOutcome | FamilyOutcome | NotFoundOutcome;
 
 /** The fields of a record that come from the outcome. */
-type RecordMatch = Omit<ScanRecord, "id" | "createdAt" | "lens" | "exposureEv" | "note">;
+export type RecordMatch = Omit<ScanRecord, "id" | "createdAt" | "lens" | "exposureEv" | "note">;
 
 export function createRecordMatch(catalog: Catalog, outcome: FinalOutcome): RecordMatch {
 	const { serial, rawText, source, confidence } = outcome.reading;

@@ -1,11 +1,20 @@
 import type { Serial } from "@/domain/serial/serial";
-import type { ScanRecord } from "./types";
+import type { MatchKind, ScanRecord } from "./types";
 
 export const MAX_RECORD_COUNT = 5000;
 export const DUPLICATE_SCAN_WINDOW_MS = 10_000;
+const MATCH_RANKS: Record<MatchKind, number> = {
+	none: 0,
+	family: 1,
+	suggested: 2,
+	manual: 3,
+	exact: 4,
+};
 
 /** Returns the matched serial, else the serial as read, else null. */
-export function getRecordSerial(record: ScanRecord): Serial | null {
+export function getRecordSerial(
+	record: Pick<ScanRecord, "matchedSerial" | "serialRead">,
+): Serial | null {
 	return record.matchedSerial ?? record.serialRead;
 }
 
@@ -23,4 +32,16 @@ export function findDuplicateRecord(
 		if (getRecordSerial(record) === serial) return record;
 	}
 	return null;
+}
+
+/** Returns true when `newRecord` identifies its unit with more certainty than `savedRecord`. */
+export function hasBetterMatch(newRecord: ScanRecord, savedRecord: ScanRecord): boolean {
+	return MATCH_RANKS[newRecord.matchKind] > MATCH_RANKS[savedRecord.matchKind];
+}
+
+/** Returns `newRecord` with the id, time and note of `savedRecord`. */
+export function mergeDuplicateRecords(savedRecord: ScanRecord, newRecord: ScanRecord): ScanRecord {
+	const { id, createdAt, note } = savedRecord;
+	// A typed lookup has no label text.
+	return { ...newRecord, id, createdAt, note, rawText: newRecord.rawText || savedRecord.rawText };
 }

@@ -11,7 +11,7 @@ export const GROUP_START_INDEXES: readonly number[] = [1, 4, 7];
 
 export const DIESEL_PREFIXES: readonly string[] = ["0281001", "028101", "028102", "028103"];
 /** Motronic ("0261") and Jetronic ("0280"). */
-export const PETROL_PREFIXES: readonly string[] = ["026120", "0261S", "028000", "028080"];
+const PETROL_PREFIXES: readonly string[] = ["026120", "0261S", "028000", "028080"];
 export const ECU_PREFIXES: readonly string[] = [...DIESEL_PREFIXES, ...PETROL_PREFIXES];
 
 /** Returns false for other Bosch parts (sensors, ABS), software numbers and OEM numbers. */

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { createSection } from "@/components/ui/createSection";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -8,7 +9,6 @@ import { useCatalog } from "@/stores/CatalogContext";
 import { FamilySummary } from "./components/FamilySummary";
 import { ListScreen } from "./components/ListScreen";
 import { UnitRow } from "./components/UnitRow";
-import { createSection } from "./createSection";
 
 export function FamilyScreen({ route }: StaticScreenProps<{ familyId: string }>) {
 	const { t } = useTranslation();

@@ -1,10 +1,9 @@
-import { useFocusEffect } from "@react-navigation/native";
 import Car from "lucide-react-native/icons/car";
 import Cpu from "lucide-react-native/icons/cpu";
 import Wrench from "lucide-react-native/icons/wrench";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenTitle } from "@/components/ui/ScreenTitle";
 import { SearchField } from "@/components/ui/SearchField";
@@ -33,7 +32,6 @@ export function LibraryScreen({ route }: { route: { params?: LibraryParams } }) 
 	);
 	const [toolSelection, setToolSelection] = useState<ToolSelection>({ tool: "KESS3", mode: "obd" });
 	const search = useMemo(() => createSearch(queryText), [queryText]);
-	useFocusEffect(dismissKeyboardOnBlur);
 
 	return (
 		<Screen>
@@ -61,16 +59,11 @@ export function LibraryScreen({ route }: { route: { params?: LibraryParams } }) 
 				{segment === "tool" ? (
 					<ToolResults index={index} selection={toolSelection} onSelect={setToolSelection} />
 				) : (
-					<CatalogResults key={segment} index={index} segment={segment} />
+					<CatalogResults key={`${segment}/${resetCount}`} index={index} segment={segment} />
 				)}
 			</SearchContext>
 		</Screen>
 	);
-}
-
-/** A tap on a row keeps the keyboard open, where it would cover the next screen. */
-function dismissKeyboardOnBlur() {
-	return () => Keyboard.dismiss();
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { createSection } from "@/components/ui/createSection";
 import type { ListSection } from "@/components/ui/flattenSections";
 import type { Make, VehicleModel } from "@/domain/library/makes";
 import { ModelRow, UnknownModelRow } from "./components/GroupRows";
 import { ListScreen } from "./components/ListScreen";
 import { ListTitle } from "./components/ListTitle";
-import { createSection } from "./createSection";
 import { useMake } from "./hooks/useMake";
 
 export function MakeScreen({ route }: StaticScreenProps<{ make: string }>) {

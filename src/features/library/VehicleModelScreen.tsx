@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { createSection } from "@/components/ui/createSection";
 import { joinDetails } from "@/components/ui/joinDetails";
 import { type GenerationUnit, listGenerations } from "@/domain/library/generations";
 import { listModelUnitIndexes } from "@/domain/library/makes";
@@ -8,7 +9,6 @@ import { useCatalog } from "@/stores/CatalogContext";
 import { ListScreen } from "./components/ListScreen";
 import { ListTitle } from "./components/ListTitle";
 import { UnitRow } from "./components/UnitRow";
-import { createSection } from "./createSection";
 import { useMake } from "./hooks/useMake";
 
 type VehicleModelParams = { make: string; model: string | null };

@@ -5,12 +5,7 @@ import { type ResultParams, useResult } from "./hooks/useResult";
 
 export function CorrectSerialSheet({ route }: StaticScreenProps<ResultParams>) {
 	const { t } = useTranslation();
-	const { serial, record } = useResult(route.params);
-	return (
-		<SerialSheet
-			title={t("result.correctSerial")}
-			origin={record ? { kind: "correction", record } : { kind: "keyboard" }}
-			initialSerial={serial ?? undefined}
-		/>
-	);
+	const { record } = useResult(route.params);
+	if (!record) throw new Error(`No record to correct for params=${JSON.stringify(route.params)}`);
+	return <SerialSheet title={t("result.correctSerial")} origin={{ kind: "correction", record }} />;
 }

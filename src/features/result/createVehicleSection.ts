@@ -1,4 +1,5 @@
 import type { TFunction } from "i18next";
+import { createSection } from "@/components/ui/createSection";
 import type { ListSection } from "@/components/ui/flattenSections";
 import type { Catalog, Vehicle } from "@/domain/catalog/types";
 import { listFamilyVehicles, listUnitVehicles } from "@/domain/catalog/vehicles";
@@ -11,11 +12,7 @@ export function createVehicleSection(
 	target: RecordTarget,
 ): ListSection<Vehicle> {
 	const unitVehicles = target.kind === "unit" ? listUnitVehicles(catalog, target.unit) : [];
-	if (unitVehicles.length > 0) return createSection(t("result.vehicles"), unitVehicles);
+	if (unitVehicles.length > 0) return createSection(t, t("result.vehicles"), unitVehicles);
 	const familyVehicles = "family" in target ? listFamilyVehicles(catalog, target.family.id) : [];
-	return createSection(t("result.familyVehicles"), familyVehicles);
-}
-
-function createSection(title: string, vehicles: Vehicle[]): ListSection<Vehicle> {
-	return { key: "vehicles", title, detail: String(vehicles.length), items: vehicles };
+	return createSection(t, t("result.familyVehicles"), familyVehicles);
 }

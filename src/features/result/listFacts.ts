@@ -28,11 +28,14 @@ export function listFacts(
 
 /** A model that only repeats the family gives its cell to the OEM number or the processor. */
 function getModelFact(t: TFunction, unit: EcuUnit, family: EcuFamily): Fact {
-	const [oemNumber] = unit.oemNumbers;
-	if (unit.model === family.id) {
-		if (oemNumber !== undefined) return { label: t("catalog.fields.oemNumber"), value: oemNumber };
-		if (family.processor !== null)
-			return { label: t("catalog.fields.processor"), value: family.processor };
+	const modelFact = { label: t("catalog.fields.model"), value: unit.model };
+	if (unit.model !== family.id) return modelFact;
+	const [oemNumber, ...otherOemNumbers] = unit.oemNumbers;
+	if (oemNumber !== undefined) {
+		// The label may show one of the other numbers.
+		const suffix = otherOemNumbers.length > 0 ? ` +${otherOemNumbers.length}` : "";
+		return { label: t("catalog.fields.oemNumber"), value: oemNumber + suffix };
 	}
-	return { label: t("catalog.fields.model"), value: unit.model };
+	if (family.processor === null) return modelFact;
+	return { label: t("catalog.fields.processor"), value: family.processor };
 }

@@ -1,6 +1,6 @@
 import { renderApp } from "@test/renderApp";
-import { getSerialInput, openTab, pressButton } from "@test/screenActions";
-import { screen } from "@testing-library/react-native";
+import { getSerialInput, openTab, pressButton, submitSerial } from "@test/screenActions";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { CAMERA_START_TIMEOUT_MS } from "./hooks/useCameraStart";
 
 const WAITING_STATUS = "Hold the label in the box";
@@ -81,5 +81,22 @@ describe("camera failure", () => {
 		pressButton("Try again");
 		await app.advanceTime(0);
 		expect(screen.getByText(WAITING_STATUS)).toBeOnTheScreen();
+	});
+});
+
+describe("the inline serial form", () => {
+	it("keeps its text when a retry of the camera fails", async () => {
+		const app = await renderApp({ lenses: [] });
+		fireEvent.changeText(getSerialInput(), "0281012");
+		pressButton("Try again");
+		await app.advanceTime(0);
+		expect(getSerialInput()).toHaveDisplayValue("0 281 012");
+	});
+
+	it("is empty after a result", async () => {
+		await renderApp({ permission: "blocked" });
+		submitSerial("0281012345");
+		pressButton("Scan again");
+		expect(getSerialInput()).toHaveDisplayValue("");
 	});
 });

@@ -1,5 +1,5 @@
 import { renderApp } from "@test/renderApp";
-import { getSerialInput, pressButton, submitSerial } from "@test/screenActions";
+import { dismissSheet, getSerialInput, pressButton, submitSerial } from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 async function lookUpSerial(text) {
@@ -45,4 +45,11 @@ it("says where the serial is for ten digits without an ECU prefix", async () => 
 	await lookUpSerial("1037360088");
 	expect(screen.getByText("Not found")).toBeOnTheScreen();
 	expect(screen.getByText(/Look near the Bosch name/)).toBeOnTheScreen();
+});
+
+it("keeps the text when the sheet is closed before a lookup", async () => {
+	await lookUpSerial("0281012");
+	dismissSheet(getSerialInput());
+	pressButton("Type serial");
+	expect(getSerialInput()).toHaveDisplayValue("0 281 012");
 });

@@ -1,9 +1,9 @@
 import { use, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { createSection } from "@/components/ui/createSection";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { SearchIndex } from "@/domain/search/searchIndex";
 import { searchEcus, searchVehicles, type VehicleResults } from "@/domain/search/searchLibrary";
-import { createSection } from "../createSection";
 import { SearchContext } from "../SearchContext";
 import { EcuBrowser } from "./EcuBrowser";
 import { NoMatches } from "./EmptyResults";

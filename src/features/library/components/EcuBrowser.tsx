@@ -1,12 +1,12 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { createSection } from "@/components/ui/createSection";
 import { GroupedList } from "@/components/ui/GroupedList";
 import type { EcuFamily, EcuUnit } from "@/domain/catalog/types";
 import { listFamiliesByUnitCount } from "@/domain/library/families";
 import { useCatalog } from "@/stores/CatalogContext";
 import { spacing } from "@/theme/layout";
-import { createSection } from "../createSection";
 import { ChipGroup } from "./ChipGroup";
 import { FamilyRow } from "./GroupRows";
 import { UnitRow } from "./UnitRow";

@@ -48,12 +48,14 @@ export function UnitCard({ result: { target, serial, record }, onCorrectSerial }
 						style={styles.fill}
 					/>
 				)}
-				<IconButton
-					variant="plain"
-					icon={Pencil}
-					label={t("result.correctSerial")}
-					onPress={onCorrectSerial}
-				/>
+				{record && (
+					<IconButton
+						variant="plain"
+						icon={Pencil}
+						label={t("result.correctSerial")}
+						onPress={onCorrectSerial}
+					/>
+				)}
 			</View>
 			{evidenceMatch !== null && (
 				<View style={styles.evidence}>

@@ -1,4 +1,5 @@
 import type { EcuUnit } from "@/domain/catalog/types";
+import { findConflictingFamilyId } from "@/domain/history/correction";
 import { type RecordTarget, resolveRecord } from "@/domain/history/resolveRecord";
 import { getRecordSerial } from "@/domain/history/retention";
 import type { ScanRecord } from "@/domain/history/types";
@@ -25,6 +26,8 @@ export type Result = {
 	 * Suggestions, or a catalog update added it.
 	 */
 	unmatchedUnit?: EcuUnit;
+	/** The family on the scanned label, if the unit that the user typed or selected has another. */
+	conflictingFamilyId?: string;
 };
 
 /** Resolves the route parameters against the current catalog and history. */
@@ -46,5 +49,10 @@ export function useResult(params: ResultParams): Result {
 	const serial = getRecordSerial(record);
 	const unmatchedUnit =
 		serial !== null && target.kind !== "unit" ? catalog.unitsBySerial.get(serial) : undefined;
-	return { target, serial, record, savedRecord, unmatchedUnit };
+	// For an Exact match the scanner has compared the family over many frames. `rawText` is only one.
+	const conflictingFamilyId =
+		target.kind === "unit" && record.matchKind !== "exact"
+			? findConflictingFamilyId(catalog, target.unit, record.rawText)
+			: undefined;
+	return { target, serial, record, savedRecord, unmatchedUnit, conflictingFamilyId };
 }

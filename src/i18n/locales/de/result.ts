@@ -22,6 +22,7 @@ export const result: typeof en.result = {
 		notIdentified: "Das genaue Steuergerät ist nicht bestimmt.",
 		familyOnly:
 			"Die Tool-Angaben sind typisch für die Familie, für diese Nummer aber nicht bestätigt.",
+		familyConflict: "Das gescannte Etikett nennt eine andere Familie: {{familyId}}.",
 		readAs: "Die Kamera hat {{serial}} gelesen.",
 		suggested: "Vergleichen Sie die Nummer vor dem Anschließen mit dem Etikett.",
 	},

@@ -19,6 +19,7 @@ export const result = {
 		notOnFile: "This serial is not on file.",
 		notIdentified: "The exact unit is not identified.",
 		familyOnly: "Tool support is typical for the family, not confirmed for this serial.",
+		familyConflict: "The scanned label names another family: {{familyId}}.",
 		readAs: "The camera read {{serial}}.",
 		suggested: "Check this unit’s serial against the label before you connect.",
 	},

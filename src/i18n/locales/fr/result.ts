@@ -8,7 +8,7 @@ export const result: typeof en.result = {
 	copySerial: "Copier la réf.",
 	copied: "Copié",
 	copyFailed: "Copie impossible. Réessayez.",
-	scanAgain: "Nouveau scan",
+	scanAgain: "Rescanner",
 	share: "Partager",
 	shareFailed: "Partage impossible. Réessayez.",
 	shareFooter: "Benchtag, base {{version}}",
@@ -22,6 +22,7 @@ export const result: typeof en.result = {
 		notIdentified: "Le calculateur exact n’est pas identifié.",
 		familyOnly:
 			"La compatibilité des outils est typique de la famille, non confirmée pour cette référence.",
+		familyConflict: "L’étiquette scannée indique une autre famille\u00A0: {{familyId}}.",
 		readAs: "La caméra a lu {{serial}}.",
 		suggested: "Vérifiez la référence sur l’étiquette avant de vous connecter.",
 	},

@@ -62,7 +62,7 @@ export const catalog: typeof en.catalog = {
 			"Una centralina protetta di questa famiglia può richiedere una lettura in Boot e una patch prima della scrittura via OBD.",
 	},
 	serialForm: {
-		typeSerial: "Digita il codice",
+		typeSerial: "Digita codice",
 		help: "Il codice Bosch inizia con 0\u00A0281, 0\u00A0261 o 0\u00A0280. Per la lettera S, digita\u00A05.",
 		lookUp: "Cerca",
 		empty: "Digita le 10 cifre del codice.",

@@ -22,6 +22,7 @@ export const result: typeof en.result = {
 		notIdentified: "La centralina esatta non è identificata.",
 		familyOnly:
 			"La compatibilità degli strumenti è tipica della famiglia, non confermata per questo codice.",
+		familyConflict: "L’etichetta scansionata indica un’altra famiglia: {{familyId}}.",
 		readAs: "La fotocamera ha letto {{serial}}.",
 		suggested: "Verifica il codice sull’etichetta prima di collegarti.",
 	},

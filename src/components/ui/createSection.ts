@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { ListSection } from "@/components/ui/flattenSections";
+import type { ListSection } from "./flattenSections";
 
 /** Creates a section whose heading shows its item count. `title` must be unique in its list. */
 export function createSection<Item>(

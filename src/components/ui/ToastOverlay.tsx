@@ -22,7 +22,7 @@ const LONG_DURATION_MS = 6000;
 const BOTTOM_OFFSET_POINTS = 88;
 
 /** Shows the toast store's current toast over every screen. */
-export function ToastHost() {
+export function ToastOverlay() {
 	const styles = useThemedStyles(themedStyles);
 	const insets = useSafeAreaInsets();
 	const toast = useToastStore((state) => state.toast);
@@ -30,7 +30,7 @@ export function ToastHost() {
 	if (toast === null) return null;
 	const bottom = Math.max(insets.bottom + BOTTOM_OFFSET_POINTS, keyboardHeight + spacing.lg);
 	return (
-		<View style={[styles.host, { bottom }]}>
+		<View style={[styles.overlay, { bottom }]}>
 			<FadeInView key={toast.messageKey} staggerIndex={0}>
 				<ToastContent toast={toast} />
 			</FadeInView>
@@ -71,7 +71,7 @@ function ToastContent({ toast }: { toast: Toast }) {
 }
 
 const themedStyles = createThemedStyles(({ colors, shadows }) => ({
-	host: {
+	overlay: {
 		position: "absolute",
 		left: SCREEN_MARGIN,
 		right: SCREEN_MARGIN,
