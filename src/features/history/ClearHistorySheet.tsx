@@ -13,7 +13,6 @@ export function ClearHistorySheet() {
 	const showToast = useToastStore((state) => state.showToast);
 
 	function clearHistory() {
-		// The toast also replaces a pending Undo, which would bring a record back.
 		if (clearRecords()) showToast({ messageKey: "history.clear.done" });
 		navigation.goBack();
 	}

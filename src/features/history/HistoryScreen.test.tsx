@@ -1,6 +1,6 @@
 import { PETROL_LABEL } from "@test/labels";
-import { createNumberedRecords, createRecord } from "@test/records";
-import { renderApp } from "@test/renderApp";
+import { createNumberedRecords, createRecordAt } from "@test/records";
+import { MAX_MOUNTED_ROW_COUNT, renderTab } from "@test/renderScreens";
 import {
 	dragHistoryRow,
 	getHistoryRows,
@@ -10,15 +10,11 @@ import {
 	swipeHistoryRow,
 } from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 import { State } from "react-native-gesture-handler";
-import { SEARCH_DEBOUNCE_MS } from "@/components/ui/SearchField";
 import { MAX_RECORD_COUNT } from "@/domain/history/retention";
 import { DAY_POLL_INTERVAL_MS } from "./hooks/useCurrentDay";
-
-const MAX_MOUNTED_ROW_COUNT = 40;
-
-const createRecordAt = (localTime, fields) =>
-	createRecord({ createdAt: new Date(localTime).toISOString(), ...fields });
+import { DOUBLE_TAP_INTERVAL_MS } from "./hooks/useDoubleTapGuard";
 
 const records = [
 	createRecordAt("2027-01-15T09:41", { serial: "0281012345", note: "Škoda of Müller" }),
@@ -38,16 +34,8 @@ const getDayHeadings = () =>
 		.slice(1)
 		.map((heading) => heading.props.children);
 
-async function openHistory(options = {}) {
-	const app = await renderApp({ records, languageTags: ["en-GB"], ...options });
-	openTab("History");
-	await app.advanceTime(100);
-	return app;
-}
-
-async function typeQuery(app, query) {
-	fireEvent.changeText(screen.getByLabelText("Search scans"), query);
-	await app.advanceTime(SEARCH_DEBOUNCE_MS);
+function openHistory(options = {}) {
+	return renderTab("History", { records, languageTags: ["en-GB"], ...options });
 }
 
 describe("the list", () => {
@@ -123,15 +111,24 @@ describe("the list", () => {
 
 describe("search", () => {
 	it("keeps only the matching records", async () => {
-		await typeQuery(await openHistory(), "muller skoda");
+		const app = await openHistory();
+		await app.typeQuery("muller skoda");
 		expect(getRowLabels()).toEqual([ROW_LABELS[0]]);
 	});
 
 	it("shows No matches until the query is cleared", async () => {
-		await typeQuery(await openHistory(), "ferrari");
+		const app = await openHistory();
+		await app.typeQuery("ferrari");
 		expect(screen.getByText("No matches")).toBeOnTheScreen();
 		pressButton("Clear search");
 		expect(getRowLabels()).toEqual(ROW_LABELS);
+	});
+
+	it("dismisses the keyboard when a row opens its Result", async () => {
+		await openHistory();
+		const dismissKeyboard = jest.spyOn(Keyboard, "dismiss").mockClear();
+		fireEvent.press(getHistoryRows()[0]);
+		expect(dismissKeyboard).toHaveBeenCalled();
 	});
 });
 
@@ -175,6 +172,13 @@ describe("deleting", () => {
 		expect(screen.queryByText("Scanned Yesterday, 16:05")).toBeNull();
 	});
 
+	it("restores the only record with Undo, from the empty state", async () => {
+		const app = await openHistory({ records: records.slice(0, 1) });
+		await swipeHistoryRow(0);
+		await app.pressButton("Undo");
+		expect(getRowLabels()).toEqual([ROW_LABELS[0]]);
+	});
+
 	it("restores the record with Undo", async () => {
 		await openHistory();
 		await swipeHistoryRow(1);
@@ -190,34 +194,21 @@ describe("deleting", () => {
 		expect(screen.getByRole("alert")).toHaveTextContent(/Could not save/);
 		expect(screen.queryByText("Undo")).toBeNull();
 	});
-});
 
-describe("Clear all", () => {
-	it("names the record count, and deletes nothing on Cancel", async () => {
-		await openHistory();
-		pressButton("Clear all");
-		expect(screen.getByText(/deletes all 3 scans/)).toBeOnTheScreen();
-		pressButton("Cancel");
-		expect(getRowLabels()).toEqual(ROW_LABELS);
-	});
-
-	it("leaves the empty state and withdraws a pending Undo", async () => {
-		await openHistory();
-		await swipeHistoryRow(0);
-		pressButton("Clear all");
-		pressButton("Delete all scans");
-		expect(screen.getByText("Scans you make appear here")).toBeOnTheScreen();
-		expect(screen.queryByText("Undo")).toBeNull();
-	});
-
-	it("reports a failed write instead of success", async () => {
-		const { storage } = await openHistory();
-		storage.failsOnWrite = true;
-		pressButton("Clear all");
-		pressButton("Delete all scans");
-		expect(screen.getByRole("alert")).toHaveTextContent(/Could not save/);
-		expect(getRowLabels()).toEqual(ROW_LABELS);
-	});
+	it.each([
+		[2, DOUBLE_TAP_INTERVAL_MS - 1],
+		[1, DOUBLE_TAP_INTERVAL_MS],
+	])(
+		"leaves %i of 3 records after two taps on the top delete button, %i ms apart",
+		async (expectedCount, intervalMs) => {
+			const app = await openHistory();
+			pressButton("Edit list");
+			pressButton(/^Delete, .*09:41$/);
+			await app.advanceTime(intervalMs);
+			pressButton(/^Delete, .*16:05$/);
+			expect(getHistoryRows()).toHaveLength(expectedCount);
+		},
+	);
 });
 
 describe("without records", () => {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenTitle } from "@/components/ui/ScreenTitle";
 import { TextButton } from "@/components/ui/TextButton";
-import { useHistoryStore } from "@/stores/StoresContext";
+import { useHistoryStore, useToastStore } from "@/stores/StoresContext";
 import { SCREEN_MARGIN } from "@/theme/layout";
 import { EmptyHistory } from "./components/EmptyHistory";
 import { HistoryList } from "./components/HistoryList";
@@ -13,12 +13,16 @@ export function HistoryScreen() {
 	const { t } = useTranslation();
 	const navigation = useNavigation();
 	const hasRecords = useHistoryStore((state) => state.records.length > 0);
+	const hideToast = useToastStore((state) => state.hideToast);
+
+	function openConfirmation() {
+		// A pending Undo would cover the confirm button, and a late tap on it would clear the history.
+		hideToast();
+		navigation.navigate("ClearHistory");
+	}
+
 	const clearButton = (
-		<TextButton
-			label={t("history.clearAll")}
-			color="errorText"
-			onPress={() => navigation.navigate("ClearHistory")}
-		/>
+		<TextButton label={t("history.clearAll")} color="errorText" onPress={openConfirmation} />
 	);
 	return (
 		<Screen>

@@ -1,12 +1,10 @@
 import { EXACT_LABEL } from "@test/labels";
 import { readStoredRecords } from "@test/readStoredRecords";
 import { renderApp } from "@test/renderApp";
-import { pressButton } from "@test/screenActions";
+import { dismissSheet, pressButton } from "@test/screenActions";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 const getField = () => screen.getByLabelText("Job or car");
-/** The sheet's callback for a drag down or a tap on the backdrop. */
-const dismissSheet = () => fireEvent(getField(), "close");
 
 async function openNoteSheet(typedText) {
 	const app = await renderApp();
@@ -20,7 +18,7 @@ describe("NoteSheet", () => {
 	it.each([
 		["Done", () => pressButton("Done")],
 		["the return key", () => fireEvent(getField(), "submitEditing")],
-		["a dismissal", dismissSheet],
+		["a dismissal", () => dismissSheet(getField())],
 	])("saves the trimmed note once on %s", async (_description, closeSheet) => {
 		const { storage } = await openNoteSheet("  Golf 5, job 88 ");
 		const { writeCount } = storage;
@@ -56,7 +54,7 @@ describe("NoteSheet", () => {
 	it("offers the text again when the write on dismissal failed", async () => {
 		const { storage } = await openNoteSheet("Golf 5");
 		storage.failsOnWrite = true;
-		dismissSheet();
+		dismissSheet(getField());
 		storage.failsOnWrite = false;
 		pressButton("Add a note");
 		pressButton("Done");

@@ -14,6 +14,7 @@ import { useSettingsStore } from "@/stores/StoresContext";
 import { SCREEN_MARGIN, spacing } from "@/theme/layout";
 import { createDaySections } from "../createDaySections";
 import { useCurrentDay } from "../hooks/useCurrentDay";
+import { useDoubleTapGuard } from "../hooks/useDoubleTapGuard";
 import { useMatchingDayGroups } from "../hooks/useMatchingDayGroups";
 import { HistoryOffBanner } from "./HistoryOffBanner";
 import { HistoryRow } from "./HistoryRow";
@@ -25,6 +26,7 @@ export function HistoryList() {
 	const keyboardHeight = useKeyboardHeight();
 	const [query, setQuery] = useState("");
 	const [isEditing, setIsEditing] = useState(false);
+	const runUnlessDoubleTap = useDoubleTapGuard();
 	const dayGroups = useMatchingDayGroups(query);
 	const currentDayStartMs = useCurrentDay();
 	const sections = useMemo(
@@ -52,7 +54,13 @@ export function HistoryList() {
 					header={keepHistory ? undefined : <HistoryOffBanner />}
 					sections={sections}
 					getItemKey={(record) => record.id}
-					renderItem={(record) => <HistoryRow record={record} isEditing={isEditing} />}
+					renderItem={(record) => (
+						<HistoryRow
+							record={record}
+							isEditing={isEditing}
+							runUnlessDoubleTap={runUnlessDoubleTap}
+						/>
+					)}
 				/>
 			) : (
 				<View style={[styles.fill, { paddingBottom: keyboardHeight }]}>

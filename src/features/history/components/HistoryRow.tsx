@@ -20,8 +20,15 @@ import { useLayoutClass } from "@/theme/useLayoutClass";
 import { useDeleteRecord } from "../hooks/useDeleteRecord";
 import { SwipeToDelete } from "./SwipeToDelete";
 
-/** `isEditing` adds a delete button, for users who cannot swipe. */
-export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditing: boolean }) {
+type HistoryRowProps = {
+	record: ScanRecord;
+	/** Adds a delete button, for users who cannot swipe. */
+	isEditing: boolean;
+	/** Runs the action of the delete button. See `useDoubleTapGuard`. */
+	runUnlessDoubleTap: (action: () => void) => void;
+};
+
+export function HistoryRow({ record, isEditing, runUnlessDoubleTap }: HistoryRowProps) {
 	const { t, i18n } = useTranslation();
 	const navigation = useNavigation();
 	const catalog = useCatalog();
@@ -80,7 +87,7 @@ export function HistoryRow({ record, isEditing }: { record: ScanRecord; isEditin
 			{isEditing && (
 				<Pressable
 					aria-label={joinDetails([t("history.delete"), spokenSerial, time], ", ")}
-					onPress={deleteRecord}
+					onPress={() => runUnlessDoubleTap(deleteRecord)}
 					style={styles.deleteButton}
 				>
 					<Icon icon={Trash} color="errorText" />
