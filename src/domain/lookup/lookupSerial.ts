@@ -6,7 +6,7 @@ import type {
 	SuggestionReason,
 	SuggestionsOutcome,
 } from "@/domain/scan/types";
-import { isCompleteSerial } from "@/domain/serial/serial";
+import { isCompleteSerial, type Serial } from "@/domain/serial/serial";
 import { findConflict, type LabelEvidence, matchEvidence } from "./labelEvidence";
 import { findCompletionUnits, findNearMissUnits, findUnits } from "./nearMiss";
 import { compareEvidenceMatches, rankCandidates } from "./rankCandidates";
@@ -25,8 +25,14 @@ export function suggestUnits(
 	reason: SuggestionReason,
 	reading: Reading,
 	evidence: LabelEvidence,
+	votedSerials?: readonly Serial[],
 ): ScanOutcome {
-	const candidates = rankCandidates([...units, ...evidence.oemUnits], reading, evidence);
+	const candidates = rankCandidates(
+		[...units, ...evidence.oemUnits],
+		reading,
+		evidence,
+		votedSerials,
+	);
 	// By edit count alone, the contradicted unit would come first.
 	if (reason === "oemConflict" || reason === "familyConflict")
 		candidates.sort(compareEvidenceMatches);
@@ -66,10 +72,14 @@ export function lookupUnstableReading(
 	catalog: Catalog,
 	reading: Reading,
 	evidence: LabelEvidence,
+	votedSerials: readonly Serial[] = [],
 ): ScanOutcome {
 	const { serial } = reading;
 	if (serial === null) return suggestUnits([], "oemOnly", reading, evidence);
 	const reason = !isCompleteSerial(serial) ? "partialReading" : "splitVote";
-	const units = findSimilarUnits(catalog, { ...reading, serial });
-	return suggestUnits(units, reason, reading, evidence);
+	const units = [
+		...findSimilarUnits(catalog, { ...reading, serial }),
+		...findUnits(catalog, votedSerials),
+	];
+	return suggestUnits(units, reason, reading, evidence, votedSerials);
 }

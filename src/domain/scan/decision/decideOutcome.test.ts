@@ -9,6 +9,13 @@ import {
 
 const scanFrames = createFrameScanner();
 
+it("offers both serials of a split vote ahead of their unread neighbors", () => {
+	const scanBundled = createFrameScanner({ catalog: loadBundledCatalog() });
+	const framePair = [createTextFrame("0 281 010 898"), createTextFrame("0 281 010 899")];
+	const { candidates } = scanBundled(...Array(13).fill(framePair)).outcome;
+	expect(candidates.slice(0, 2).map(({ serial }) => serial)).toEqual(["0281010898", "0281010899"]);
+});
+
 describe("a clean label on the bundled catalog", () => {
 	const scanBundled = createFrameScanner({ catalog: loadBundledCatalog() });
 

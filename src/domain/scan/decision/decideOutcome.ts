@@ -144,6 +144,7 @@ function suggestBestReading(catalog: Catalog, observations: Observations): ScanO
 		catalog,
 		tally ? createUnstableReading(tally, observations) : createReadingWithoutSerial(observations),
 		collectEvidence(catalog, serialObservations),
+		listVotes(serialObservations).map((vote) => vote.serial),
 	);
 	// A single vote that matches nothing is more likely noise than an unknown unit.
 	return outcome.kind === "notFound" && !isRepeated ? null : outcome;
