@@ -1,7 +1,6 @@
-import path from "node:path";
 import { parseArgs } from "node:util";
 import type { Catalog } from "@/domain/catalog/types";
-import { CATALOG_OPTIONS } from "./catalog/catalogOptions";
+import { CATALOG_OPTIONS, getCatalogDirectories } from "./catalog/catalogOptions";
 import { loadCatalog } from "./catalog/loadCatalog";
 import { runCommand } from "./runCommand";
 import { type Clip, readClips } from "./scanEvaluation/clips";
@@ -11,11 +10,6 @@ import { scoreClips } from "./scanEvaluation/scoreClips";
 
 const USAGE =
 	"Usage: npm run eval:scan -- [--outcomes] [--data DIRECTORY] [--include DIRECTORY]... CLIPS...";
-
-/** npm runs a script in the project's root and passes the caller's directory in INIT_CWD. */
-function resolveFromCaller(filePath: string): string {
-	return path.resolve(process.env.INIT_CWD ?? "", filePath);
-}
 
 function formatScoresByCondition(catalog: Catalog, clips: readonly Clip[]): string {
 	const scores = [...new Set(clips.map((clip) => clip.condition))].map((condition) => {
@@ -31,14 +25,8 @@ runCommand(() => {
 		allowPositionals: true,
 	});
 	if (positionals.length === 0) throw new Error(`No clip file was given.\n${USAGE}`);
-	const clipFiles = positionals.map((name) => ({
-		name,
-		clips: readClips(resolveFromCaller(name)),
-	}));
-	const catalog = loadCatalog({
-		dataDirectory: values.data && resolveFromCaller(values.data),
-		includeDirectories: values.include?.map(resolveFromCaller),
-	});
+	const clipFiles = positionals.map((name) => ({ name, clips: readClips(name) }));
+	const catalog = loadCatalog(getCatalogDirectories(values));
 
 	for (const { name, clips } of clipFiles) {
 		if (values.outcomes) {

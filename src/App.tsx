@@ -20,7 +20,7 @@ import { createStores } from "@/stores/createStores";
 import { StoresContext, useSettingsStore } from "@/stores/StoresContext";
 import { useCatalogLoader } from "@/stores/useCatalogLoader";
 import { usePreloadHistory } from "@/stores/usePreloadHistory";
-import { fontAssets } from "@/theme/fonts";
+import { fontSourcesByFamily } from "@/theme/fonts";
 import { ColorSchemeContext } from "@/theme/theme";
 
 export function App({ services }: { services: Services }) {
@@ -69,7 +69,7 @@ function PreferencesProvider({ children }: { children: ReactNode }) {
 /** Keeps the splash screen up until the fonts and the catalog have loaded or failed. */
 function AppContent() {
 	const { hideSplashScreen } = useServices();
-	const [areFontsLoaded, fontError] = useFonts(fontAssets);
+	const [areFontsLoaded, fontError] = useFonts(fontSourcesByFamily);
 	const { loadState, retryLoad } = useCatalogLoader();
 	// Without its fonts the app still works, in the system font.
 	const isReady = (areFontsLoaded || fontError !== null) && loadState.status !== "loading";

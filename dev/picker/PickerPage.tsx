@@ -2,7 +2,7 @@ import "./picker.css";
 import { useFonts } from "expo-font";
 import { useState } from "react";
 import { LANGUAGES } from "@/i18n/languages";
-import { fontAssets } from "@/theme/fonts";
+import { fontSourcesByFamily } from "@/theme/fonts";
 import {
 	APP_PATH,
 	APPEARANCES,
@@ -22,7 +22,7 @@ const FONT_SCALES = [1, 1.3, 2];
 
 /** The app in a phone-sized frame, beside the controls that restart it with other options. */
 export function PickerPage({ initialOptions }: { initialOptions: LaunchOptions }) {
-	useFonts(fontAssets);
+	useFonts(fontSourcesByFamily);
 	const [options, setOptions] = useState(initialOptions);
 	const [launchCount, setLaunchCount] = useState(0);
 	const { label, device } = selectScenarios(options.scenario);

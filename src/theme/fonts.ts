@@ -5,7 +5,7 @@ import { GeistMono_400Regular } from "@expo-google-fonts/geist-mono/400Regular";
 import { GeistMono_500Medium } from "@expo-google-fonts/geist-mono/500Medium";
 
 /** Imported by subpath, because the package roots bundle every weight. */
-export const fontAssets = {
+export const fontSourcesByFamily = {
 	Geist_400Regular,
 	Geist_500Medium,
 	Geist_600SemiBold,
@@ -13,4 +13,4 @@ export const fontAssets = {
 	GeistMono_500Medium,
 };
 
-export type FontFamily = keyof typeof fontAssets;
+export type FontFamily = keyof typeof fontSourcesByFamily;

@@ -4,14 +4,12 @@ import { isExcludedByFamily, NO_EVIDENCE } from "@/domain/lookup/labelEvidence";
 import { lookupTypedSerial } from "@/domain/lookup/lookupTypedSerial";
 import { createDigitLine } from "@/domain/scan/observation/digitLine";
 import { extractSerials } from "@/domain/scan/observation/extractSerials";
+import { areSimilarSerials } from "@/domain/scan/tracking/compareLabels";
 import type { ScanOutcome } from "@/domain/scan/types";
-import { findDifferingIndexes, type Serial, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import type { Serial } from "@/domain/serial/serial";
 import type { RecordMatch } from "./recordMatch";
 import { getRecordSerial } from "./retention";
 import type { ScanRecord } from "./types";
-
-/** Serials share their prefix, so unrelated units often differ in only three digits. */
-const MAX_CORRECTED_DIGIT_COUNT = 2;
 
 /**
  * Looks up the `serial` that corrects a scan. The family and the OEM number in the scan's `rawText`
@@ -24,15 +22,8 @@ export function lookupCorrectedSerial(
 ): ScanOutcome {
 	const votes = extractSerials(rawText.split("\n").map(createDigitLine));
 	const isSameLabel =
-		votes.length === 0 || votes.some((vote) => isMisreadingOf(vote.serial, serial));
+		votes.length === 0 || votes.some((vote) => areSimilarSerials(vote.serial, serial));
 	return lookupTypedSerial(catalog, serial, isSameLabel ? rawText : "");
-}
-
-function isMisreadingOf(serialRead: Serial, serial: Serial): boolean {
-	const correctedIndexes = findDifferingIndexes(serialRead, serial).filter(
-		(index) => serialRead[index] !== UNREAD_CHARACTER,
-	);
-	return correctedIndexes.length <= MAX_CORRECTED_DIGIT_COUNT;
 }
 
 /** Returns the fields that a correction changes, or null if `match` gives the same answer. */

@@ -1,6 +1,7 @@
 /**
  * ML Kit on iOS reads only text that is upright after an orientation hint. These are the
- * `orientation` arguments that the OCR plugin's Swift code turns into each hint.
+ * `orientation` arguments that the OCR plugin's Swift code turns into each hint. It does so only
+ * with the patch in scripts/native/iosSourcePatches.ts, without which it also follows gravity.
  */
 const UPRIGHT = "up";
 const UPSIDE_DOWN = "landscapeRight";
