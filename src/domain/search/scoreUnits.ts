@@ -1,6 +1,6 @@
 import { listMixedQueries, type MixedQuery } from "./mixedQueries";
 import { getNumberFragments, getRevisionFragment } from "./numberFragments";
-import { scoreFragment } from "./numberIndex";
+import { scoreFragment, scoreSerialFragment } from "./numberIndex";
 import { hasDisplacement, type SearchQuery } from "./parseQuery";
 import { scoreNames } from "./scoreNames";
 import {
@@ -25,10 +25,13 @@ function scoreUnitNames(index: SearchIndex, query: SearchQuery): Scores | null {
 	const rowScores = scoreNames(index.unitNames, query);
 	if (rowScores === null) return null;
 	const unitCount = index.catalog.units.length;
-	index.extraRowUnitIndexes.forEach((unitIndex, extraRowIndex) => {
-		const score = rowScores[unitCount + extraRowIndex];
-		if (score && score > (rowScores[unitIndex] as number)) rowScores[unitIndex] = score;
-	});
+	const rowCount = rowScores.length;
+	for (let rowIndex = unitCount; rowIndex < rowCount; rowIndex++) {
+		const score = rowScores[rowIndex];
+		if (!score) continue;
+		const unitIndex = index.extraRowUnitIndexes[rowIndex - unitCount] as number;
+		if (score > (rowScores[unitIndex] as number)) rowScores[unitIndex] = score;
+	}
 	return rowScores.subarray(0, unitCount);
 }
 
@@ -44,7 +47,7 @@ function addNumberScores(
 	const serialScores = multiplyScores(SERIAL_SCORES, query.terms.length);
 	const oemNumberScores = multiplyScores(OEM_NUMBER_SCORES, query.terms.length);
 	const matchCount =
-		scoreFragment(index.serials, fragments.serial, serialScores, scores) +
+		scoreSerialFragment(index.serials, fragments.serial, serialScores, scores) +
 		scoreFragment(index.oemNumbers, fragments.oemNumber, oemNumberScores, scores);
 	return matchCount > 0 ? scores : nameScores;
 }
