@@ -11,6 +11,9 @@ const LETTER_S_PREFIX_PATTERN = /261\W*[S$]/i;
  * 5. One read of the letter, a family, an OEM number or a decoded serial identifies the ECU.
  */
 function isFuelPump(observations: readonly Observation[]): boolean {
+	// The first test spares nearly every label the cost of the second.
+	if (!observations.some(({ vote }) => vote?.serial.startsWith(FUEL_PUMP_VOTE_PREFIX)))
+		return false;
 	if (!fuseVotes(observations)?.serial.startsWith(FUEL_PUMP_VOTE_PREFIX)) return false;
 	return !observations.some(
 		(observation) =>
