@@ -29,6 +29,7 @@ describe("scripted labels on the bundled catalog", () => {
 		["partial-reading", { reason: "partialReading" }],
 		["oem-conflict", { reason: "oemConflict" }],
 		["family-conflict", { reason: "familyConflict" }],
+		["multiple-labels", { reason: "multipleLabels" }],
 		["oem-only", { reason: "oemOnly" }],
 	])("%s opens %j", (id, expectedOutcome) => {
 		expect(replayScenario(id).outcome).toMatchObject(expectedOutcome);

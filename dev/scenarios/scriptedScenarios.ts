@@ -23,6 +23,8 @@ function createScriptedLabel(
 const PLAIN_LINES = ["BOSCH  Made in Germany", "0 281 012 345", "EDC16C2  1039S12345"];
 const GOLF_LINES = ["BOSCH  03C 906 016", "0 261 S04 390", "BENZIN MED17.5.5"];
 const TOURAN_LINES = ["BOSCH  03G 906 016 A", "0 281 010 731", "DIESEL EDC16U1"];
+const TWO_LABELS = [TOURAN_LINES, GOLF_LINES].flatMap((lines) => createScriptedLabel(lines).labels);
+const TWO_LABELS_FRAME = createFrame({ texts: [...TOURAN_LINES, ...GOLF_LINES] });
 
 /** Several minutes of frames without a new OCR result. */
 const STALLED_FRAMES: ScanFrame[] = Array(2000).fill(createFrame({ texts: null }));
@@ -148,6 +150,13 @@ const suggestionScenarios: LabelScenario[] = [
 		}),
 	},
 	{
+		id: "multiple-labels",
+		title: "Two serials",
+		description: "Two labels stay in the guide box. Both units are suggested.",
+		labels: TWO_LABELS,
+		frames: [TWO_LABELS_FRAME],
+	},
+	{
 		id: "oem-only",
 		title: "OEM number only",
 		description: "The serial is destroyed. The OEM number still identifies the unit.",
@@ -196,10 +205,8 @@ const hintScenarios: LabelScenario[] = [
 		id: "two-labels",
 		title: "Two labels",
 		description: "Two serials are in the guide box. Recognition then stalls, which holds the hint.",
-		labels: [TOURAN_LINES, GOLF_LINES].flatMap((lines) => createScriptedLabel(lines).labels),
-		frames: Array(10)
-			.fill(createFrame({ texts: [...TOURAN_LINES, ...GOLF_LINES] }))
-			.concat(STALLED_FRAMES),
+		labels: TWO_LABELS,
+		frames: Array(10).fill(TWO_LABELS_FRAME).concat(STALLED_FRAMES),
 	},
 	{
 		id: "unknown-code",

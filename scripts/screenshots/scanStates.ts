@@ -22,7 +22,7 @@ const SUGGESTION_SCENARIOS: [scenario: string, reason: SuggestionReason][] = [
 	["oem-conflict", "oemConflict"],
 	["family-conflict", "familyConflict"],
 	["oem-only", "oemOnly"],
-	["two-labels", "multipleLabels"],
+	["multiple-labels", "multipleLabels"],
 ];
 
 const MISSING_PERMISSIONS = ["undetermined", "denied", "blocked", "restricted"] as const;

@@ -12,18 +12,22 @@ export type Fact = { label: string; value: string; onPress?: () => void };
 export function FactGrid({ facts }: { facts: Fact[] }) {
 	return (
 		<View style={styles.grid}>
-			{facts.map((fact) => (
-				<FactCell key={fact.label} {...fact} />
+			{facts.map((fact, index) => (
+				<FactCell key={fact.label} {...fact} isLeftColumn={index % 2 === 0} />
 			))}
 		</View>
 	);
 }
 
-function FactCell({ label, value, onPress }: Fact) {
-	const { isLargeText } = useLayoutClass();
+function FactCell({ label, value, onPress, isLeftColumn }: Fact & { isLeftColumn: boolean }) {
+	const { isNarrow, isLargeText } = useLayoutClass();
 	const cellProps = {
 		"aria-label": `${label}, ${value}`,
-		style: [styles.cell, isLargeText && styles.fullWidth],
+		style: [
+			styles.cell,
+			isLeftColumn ? styles.leftCell : styles.rightCell,
+			isLargeText && styles.fullWidth,
+		],
 	};
 	const content = (
 		<>
@@ -31,7 +35,11 @@ function FactCell({ label, value, onPress }: Fact) {
 				{label}
 			</Text>
 			<View style={styles.valueRow}>
-				<Text variant="value" color={onPress ? "primaryText" : "textPrimary"} style={styles.value}>
+				<Text
+					variant={isNarrow ? "rowTitle" : "value"}
+					color={onPress ? "primaryText" : "textPrimary"}
+					style={styles.value}
+				>
 					{value}
 				</Text>
 				{onPress && <Icon icon={ChevronRight} size={16} color="primaryText" />}
@@ -55,13 +63,14 @@ function FactCell({ label, value, onPress }: Fact) {
 const styles = StyleSheet.create({
 	grid: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
 	cell: {
-		minWidth: "50%",
 		maxWidth: "100%",
 		minHeight: sizes.minTouchTarget,
 		justifyContent: "center",
 		gap: spacing.xxs,
-		paddingRight: spacing.xs,
 	},
+	// The left column is wider because it holds the model, which is the longest value.
+	leftCell: { minWidth: "55%", paddingRight: spacing.sm },
+	rightCell: { minWidth: "44%" },
 	fullWidth: { minWidth: "100%" },
 	valueRow: { flexDirection: "row", alignItems: "center", gap: spacing.xxs },
 	value: { flexShrink: 1 },
