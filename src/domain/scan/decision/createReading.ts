@@ -50,18 +50,3 @@ export function createReadingWithoutSerial(observations: readonly Observation[])
 	const origin = rawText === "" && codeText ? codeText : { source: "text" as const, rawText };
 	return { serial: null, uncertainIndexes: [], confidence: 0, ...origin };
 }
-
-/** Reads the first of the serials in one frame, uncertain wherever the others differ. */
-export function createCompetingReading({
-	competingSerials,
-	codeReading,
-	rawText,
-}: Observation): SerialReading {
-	const votes = competingSerials.map((serial) => ({
-		serial,
-		isRepaired: false,
-		possibleZeroIndexes: [],
-	}));
-	const summary = summarizeTally({ serial: competingSerials[0] ?? "", votes, fragmentCount: 0 });
-	return { ...(codeReading ?? { source: "text", rawText }), ...summary };
-}

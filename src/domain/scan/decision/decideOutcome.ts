@@ -14,7 +14,7 @@ import {
 	hasTimedOut,
 	type TrackedLabel,
 } from "@/domain/scan/tracking/labelTracking";
-import type { ScanMode, ScanOutcome, SerialReading } from "@/domain/scan/types";
+import type { Reading, ScanMode, ScanOutcome, SerialReading } from "@/domain/scan/types";
 import {
 	findAlternativeSerials,
 	isConclusive,
@@ -30,7 +30,6 @@ import {
 import { findDifferingIndexes } from "@/domain/serial/serial";
 import { collectEvidence, selectObservationsSince } from "./collectEvidence";
 import {
-	createCompetingReading,
 	createReadingWithoutSerial,
 	createTextReading,
 	createUnstableReading,
@@ -152,6 +151,15 @@ function suggestBestReading(catalog: Catalog, observations: Observations): ScanO
 
 /** Offers the units of two labels in one frame. Its other evidence could belong to either. */
 function suggestCompetingSerials(catalog: Catalog, observation: Observation): ScanOutcome {
-	const units = findUnits(catalog, observation.competingSerials);
-	return suggestUnits(units, "multipleLabels", createCompetingReading(observation), NO_EVIDENCE);
+	const { competingSerials, codeReading } = observation;
+	const units = findUnits(catalog, competingSerials);
+	const reading: Reading = {
+		// The candidates are separate labels, not variants of one reading. Not found names the first.
+		serial: units.length > 0 ? null : (competingSerials[0] ?? null),
+		uncertainIndexes: [],
+		confidence: 0,
+		source: codeReading?.source ?? "text",
+		rawText: codeReading?.rawText ?? observation.rawText,
+	};
+	return suggestUnits(units, "multipleLabels", reading, NO_EVIDENCE);
 }

@@ -84,7 +84,12 @@ describe("two labels in view", () => {
 	it("offers both units at the timeout", () => {
 		const { outcome } = scanFrames(repeatText(TIMEOUT_RECOGNITION_COUNT, ...BOTH_LABELS));
 		expect(outcome.reason).toBe("multipleLabels");
-		expect(outcome.candidates).toMatchObject([{ serial: "0281012345" }, { serial: "0261S04390" }]);
+		expect(outcome.candidates).toMatchObject([{ serial: "0261S04390" }, { serial: "0281012345" }]);
+	});
+
+	it("marks no digit of either unit", () => {
+		const { outcome } = scanFrames(repeatText(TIMEOUT_RECOGNITION_COUNT, ...BOTH_LABELS));
+		expect(outcome.candidates.flatMap((candidate) => candidate.differingIndexes)).toEqual([]);
 	});
 
 	it("opens the remaining label without the other's evidence", () => {
