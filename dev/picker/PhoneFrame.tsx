@@ -10,14 +10,18 @@ export function PhoneFrame({ phone, url }: { phone: Phone; url: string }) {
 	return (
 		<div
 			className="phone-frame"
-			style={{ width: phone.width * scale, height: phone.height * scale }}
+			style={{
+				width: phone.width * scale,
+				height: phone.height * scale,
+				borderRadius: (phone.bottomInset > 0 ? 44 : 6) * scale,
+			}}
 		>
 			<iframe
 				title="Benchtag"
 				src={url}
 				width={phone.width}
 				height={phone.height}
-				style={{ scale: String(scale), borderRadius: phone.bottomInset > 0 ? 44 : 6 }}
+				style={{ scale: String(scale) }}
 			/>
 		</div>
 	);

@@ -16,14 +16,15 @@
 	position: sticky;
 	top: 0;
 	flex: none;
-}
-
-.phone-frame iframe {
-	border: 0;
+	overflow: clip;
 	background: #1c1d1f;
 	box-shadow:
 		0 0 0 7px #0e0e10,
 		0 18px 44px rgb(14 14 16 / 30%);
+}
+
+.phone-frame iframe {
+	border: 0;
 	transform-origin: top left;
 }
 
