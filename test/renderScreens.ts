@@ -5,7 +5,7 @@ import { type RenderAppOptions, renderApp } from "./renderApp";
 import { openTab, pressButton, selectOption, typeQuery } from "./screenActions";
 
 /** A list lays out its rows on timers that its render sets. */
-export const LIST_LAYOUT_DURATION_MS = 100;
+const LIST_LAYOUT_DURATION_MS = 100;
 /** A virtualized list stays below this on a phone screen. */
 export const MAX_MOUNTED_ROW_COUNT = 40;
 

@@ -3,11 +3,10 @@ import {
 	type Catalog,
 	CONNECTION_MODES,
 	type EcuUnit,
-	type SupportState,
+	SUPPORT_STATES,
 	TOOLS,
 } from "@/domain/catalog/types";
 
-const SUPPORT_STATES: readonly SupportState[] = ["yes", "likely", "no", "unknown"];
 const LABEL_WIDTH = 22;
 const CELL_WIDTH = 9;
 

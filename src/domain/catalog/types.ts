@@ -68,7 +68,8 @@ export type Source = {
 };
 
 /** "likely" is a `yes` that is inferred from a vehicle list or from a predecessor tool. */
-export type SupportState = "yes" | "likely" | "no" | "unknown";
+export const SUPPORT_STATES = ["yes", "likely", "no", "unknown"] as const;
+export type SupportState = (typeof SUPPORT_STATES)[number];
 
 /** One row of the tools grid. */
 export type ToolSupport = {

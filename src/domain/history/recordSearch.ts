@@ -21,7 +21,7 @@ export function createRecordSearch(catalog: Catalog) {
 
 	/** Keeps the records that contain every term of `query`, and the groups that have any. */
 	function filterGroups(groups: readonly DayGroup[], query: string): readonly DayGroup[] {
-		const terms = parseQuery(query);
+		const terms = listQueryTerms(query);
 		if (terms.length === 0) return groups;
 		const isMatch = (record: ScanRecord) => {
 			const searchText = indexRecord(record);
@@ -45,7 +45,7 @@ function createSearchText(catalog: Catalog, record: ScanRecord): string {
 }
 
 /** A complete serial is one term, so that "0 281 012 013" does not find 0281013012. */
-function parseQuery(query: string): readonly string[] {
+function listQueryTerms(query: string): readonly string[] {
 	const typedSerial = parseTypedSerial(query);
 	return typedSerial.kind === "valid" && hasEcuPrefix(typedSerial.serial)
 		? [normalizeSearchText(typedSerial.serial)]

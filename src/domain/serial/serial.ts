@@ -23,6 +23,11 @@ export function isCompleteSerial(serial: Serial | null): serial is Serial {
 	return serial !== null && !serial.includes(UNREAD_CHARACTER);
 }
 
+/** No ECU starts with "02615". That 5 is the letter S, as OCR reads it or a number pad types it. */
+export function restoreLetterS(digits: string): string {
+	return digits.replace(/^02615/, "0261S");
+}
+
 /** Groups a complete or incomplete serial as labels print it. */
 export function formatSerial(serial: Serial): string {
 	return [...serial]

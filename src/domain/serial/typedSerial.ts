@@ -1,4 +1,4 @@
-import { formatSerial, SERIAL_LENGTH, type Serial } from "./serial";
+import { formatSerial, restoreLetterS, SERIAL_LENGTH, type Serial } from "./serial";
 
 /** White space, invisible formatting marks, dots, commas and every kind of dash. */
 const SEPARATOR_PATTERN = /[\s\u00AD\u200B-\u200F\u202A-\u202E\u2060.,\u2010-\u2015\u2212-]/g;
@@ -24,8 +24,7 @@ export type TypedSerial =
 export function normalizeTypedSerial(text: string): string {
 	const characters = [...text.normalize("NFKC").replace(SEPARATOR_PATTERN, "")];
 	const digits = characters.map((character) => DIGITS_BY_SIMILAR_LETTER[character] ?? character);
-	// No ECU starts with "02615": that position holds the letter S, which a number pad lacks.
-	return digits.join("").replace(/^02615/, "0261S");
+	return restoreLetterS(digits.join(""));
 }
 
 export function parseTypedSerial(text: string): TypedSerial {

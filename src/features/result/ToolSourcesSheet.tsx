@@ -14,12 +14,11 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { resolveToolSupport } from "@/domain/catalog/toolSupport";
-import { CONNECTION_MODES, type ToolSupport } from "@/domain/catalog/types";
+import { CONNECTION_MODES, SUPPORT_STATES, type ToolSupport } from "@/domain/catalog/types";
 import { useCatalog } from "@/stores/CatalogContext";
 import { spacing } from "@/theme/layout";
 
 const MODE_ICONS = { obd: Car, bench: Cable, boot: CircuitBoard };
-const SUPPORT_STATES = ["yes", "likely", "no", "unknown"] as const;
 
 export function ToolSourcesSheet({ route }: StaticScreenProps<ToolSupportTarget>) {
 	const { t } = useTranslation();

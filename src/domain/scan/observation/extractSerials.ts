@@ -1,4 +1,9 @@
-import { hasEcuPrefix, SERIAL_LENGTH, UNREAD_CHARACTER } from "@/domain/serial/serial";
+import {
+	hasEcuPrefix,
+	restoreLetterS,
+	SERIAL_LENGTH,
+	UNREAD_CHARACTER,
+} from "@/domain/serial/serial";
 import type { DigitLine } from "./digitLine";
 import { hasOtherPartPrefix, repairPrefix } from "./repairPrefix";
 import { isVerbatimVote, type SerialVote } from "./serialVote";
@@ -56,7 +61,7 @@ function findPossibleZeroIndexes(digits: string, prefix: string): number[] {
 
 function createVote(head: string, continuation: string): SerialVote | null {
 	const digits = (head + continuation).padEnd(SERIAL_LENGTH, UNREAD_CHARACTER);
-	const literalSerial = digits.replace(/^02615/, "0261S");
+	const literalSerial = restoreLetterS(digits);
 	const prefix = repairPrefix(digits) ?? "";
 	const serial = prefix + literalSerial.slice(prefix.length);
 	if (!hasEcuPrefix(serial) || hasOtherPartPrefix(digits)) return null;

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { resolveLens } from "@/domain/scan/camera";
 import type { LensCapabilities } from "@/services/frameSource";
 import { useSettingsStore } from "@/stores/StoresContext";
 import { useOverride } from "./useOverride";
@@ -15,10 +16,11 @@ export function useCameraControls(lenses: LensCapabilities[], isActive: boolean)
 	// The torch does not come back on by itself when scanning resumes.
 	if (!isActive && isTorchOn) setIsTorchOn(false);
 
-	const activeLens =
-		lenses.find(({ lens }) => lens === selectedLens) ??
-		lenses.find(({ lens }) => lens === "wide") ??
-		lenses[0];
+	const resolvedLens = resolveLens(
+		selectedLens,
+		lenses.map(({ lens }) => lens),
+	);
+	const activeLens = lenses.find(({ lens }) => lens === resolvedLens) ?? lenses[0];
 
 	return {
 		mode,

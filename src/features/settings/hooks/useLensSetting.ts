@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import type { Lens } from "@/domain/scan/camera";
+import { type Lens, resolveLens } from "@/domain/scan/camera";
 import { useServices } from "@/services/ServicesContext";
 import { useSettingsStore } from "@/stores/StoresContext";
 
@@ -25,6 +25,6 @@ export function useLensSetting(): LensSetting {
 		}, [frameSource]),
 	);
 
-	const isSavedLensAbsent = presentLenses !== null && !presentLenses.includes(savedLens);
-	return { presentLenses, defaultLens: isSavedLensAbsent ? "wide" : savedLens };
+	const defaultLens = presentLenses === null ? savedLens : resolveLens(savedLens, presentLenses);
+	return { presentLenses, defaultLens };
 }

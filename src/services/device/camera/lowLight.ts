@@ -11,7 +11,7 @@ const LOW_LIGHT_START_LUMA = 50;
 const LOW_LIGHT_END_LUMA = 65;
 
 /** The Y plane of a YUV frame, or the only plane of an RGBA frame. */
-export type PixelPlane = { bytes: Uint8Array; bytesPerRow: number; isRgba: boolean };
+type PixelPlane = { bytes: Uint8Array; bytesPerRow: number; isRgba: boolean };
 
 function readLuma({ bytes, bytesPerRow, isRgba }: PixelPlane, x: number, y: number): number {
 	"worklet";

@@ -27,7 +27,7 @@ export type RecognitionOptions = {
 };
 
 /** The state of recognition over consecutive frames with the same options. */
-export type RecognitionSession = RecognitionOptions & {
+type RecognitionSession = RecognitionOptions & {
 	ocrResultState: OcrResultState;
 	orientationSearch: OrientationSearch;
 	nextCodeScanAtMs: number;
